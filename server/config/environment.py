@@ -1,0 +1,38 @@
+"""Conversions from environment variables to Django settings."""
+
+from typing import Any
+
+from environ import Env
+
+AI_CAPABILITIES = ("tagging", "story_text", "story_image", "date_ideas", "transcription")
+
+env = Env()
+
+
+def read_ai_endpoints() -> dict[str, dict[str, str]]:
+    """Return the self-hosted endpoint of each capability whose AI_<CAPABILITY>_URL is set."""
+    endpoints = {}
+    for capability in AI_CAPABILITIES:
+        prefix = f"AI_{capability.upper()}"
+        if url := env.str(f"{prefix}_URL", default=""):
+            endpoints[capability] = {
+                "url": url,
+                "model": env.str(f"{prefix}_MODEL"),
+                "api_key": env.str(f"{prefix}_API_KEY", default=""),
+            }
+    return endpoints
+
+
+def build_databases(database_url: str) -> dict[str, Any]:
+    database = env.db_url_config(database_url)
+    pool = {"min_size": 2, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 5}
+    database.setdefault("OPTIONS", {})["pool"] = pool
+    return {"default": database}
+
+
+def build_channel_layers(redis_url: str) -> dict[str, Any]:
+    # socket_timeout must exceed the 5 s for which channels_redis blocks on a read.
+    host = {"address": redis_url, "socket_timeout": 15}
+    return {
+        "default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}
+    }

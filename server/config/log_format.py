@@ -1,0 +1,26 @@
+"""Logging that holds no user text, token or invite code."""
+
+import logging
+import traceback
+from typing import Any
+
+
+class RedactingFormatter(logging.Formatter):
+    """Prints an exception's type and stack without its message, which may quote user input."""
+
+    def formatException(self, exc_info: Any) -> str:  # noqa: N802
+        _, exception, stack = exc_info
+        return "".join([*traceback.format_tb(stack), type(exception).__qualname__])
+
+
+def build_logging(*, formatter_class: str) -> dict[str, Any]:
+    line_format = "%(asctime)s %(levelname)s %(name)s %(message)s"
+    return {
+        "version": 1,
+        "disable_existing_loggers": False,
+        "formatters": {"line": {"class": formatter_class, "format": line_format}},
+        "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "line"}},
+        "root": {"handlers": ["console"], "level": "WARNING"},
+        # Below these levels both log request paths, and a path can hold an invite code.
+        "loggers": {"django.request": {"level": "ERROR"}, "uvicorn.access": {"level": "WARNING"}},
+    }

@@ -1,0 +1,17 @@
+from rest_framework.authentication import TokenAuthentication
+from rest_framework.exceptions import AuthenticationFailed
+
+from evenkeel.accounts.models import Session, User
+from evenkeel.accounts.sessions import find_session
+
+
+class BearerAuthentication(TokenAuthentication):
+    """Sets `request.user`, and `request.auth` to the `Session`."""
+
+    keyword = "Bearer"
+
+    def authenticate_credentials(self, key: str) -> tuple[User, Session]:
+        session = find_session(token=key)
+        if session is None:
+            raise AuthenticationFailed("The session has ended.", "session_ended")
+        return session.user, session

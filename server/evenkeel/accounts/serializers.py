@@ -1,0 +1,79 @@
+from typing import Any
+
+from django.contrib.auth.password_validation import validate_password
+from rest_framework import serializers
+
+from evenkeel.accounts.models import BalanceChipStyle, Budget, ReminderTone
+from evenkeel.core.serializers import Serializer, TimezoneField, WallClockField
+from evenkeel.couples.serializers import CoupleSerializer
+
+MAX_PASSWORD_LENGTH = 128
+
+
+class AccountEmailField(serializers.EmailField):
+    """An email address, trimmed and in lowercase."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=254, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class PasswordField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, **kwargs)
+
+
+class NewPasswordField(PasswordField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_length=8, **kwargs)
+        self.validators.append(validate_password)
+
+
+class SignupSerializer(Serializer):
+    email = AccountEmailField()
+    password = NewPasswordField()
+    timezone = TimezoneField(required=False)
+
+
+class LoginSerializer(Serializer):
+    email = AccountEmailField()
+    password = PasswordField()
+
+
+class ProfileSerializer(Serializer):
+    display_name = serializers.CharField(max_length=50)
+    interests = serializers.ListField(child=serializers.CharField(max_length=30), max_length=10)
+    city = serializers.CharField(max_length=100, allow_blank=True)
+    budget = serializers.ChoiceField(Budget.values)
+    timezone = TimezoneField()
+    quiet_start = WallClockField()
+    quiet_end = WallClockField()
+    reminder_tone = serializers.ChoiceField(ReminderTone.values)
+    evening_reminder_enabled = serializers.BooleanField()
+    balance_chip_style = serializers.ChoiceField(BalanceChipStyle.values)
+
+    def validate_interests(self, interests: list[str]) -> list[str]:
+        """Drop repeats that differ only in case."""
+        return list({interest.casefold(): interest for interest in interests}.values())
+
+
+class PartnerSerializer(Serializer):
+    id = serializers.UUIDField()
+    display_name = serializers.CharField()
+    interests = serializers.ListField(child=serializers.CharField())
+
+
+class UserSerializer(PartnerSerializer, ProfileSerializer):
+    email = serializers.CharField()
+    city = serializers.CharField()
+    has_password = serializers.BooleanField(source="has_usable_password")
+    couple_id = serializers.UUIDField(source="active_couple.id", allow_null=True)
+    couple = CoupleSerializer(source="current_couple", allow_null=True)
+    partner = PartnerSerializer(allow_null=True)
+
+
+class SignInSerializer(Serializer):
+    token = serializers.CharField()
+    user = UserSerializer()

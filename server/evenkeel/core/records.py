@@ -1,0 +1,78 @@
+"""Create, edit and delete for records whose requests may be repeated, late or concurrent.
+
+Call these functions inside `transaction.atomic`: their locks last until the commit.
+"""
+
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Any, TypeVar
+from uuid import UUID
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.db import connection
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from rest_framework.exceptions import NotFound
+
+from evenkeel.core.errors import DomainError
+from evenkeel.core.models import Tombstone, UserRecord
+
+Record = TypeVar("Record", bound=UserRecord)
+
+
+def find_repeated_create(
+    model: type[Record], *, user: AbstractBaseUser, record_id: UUID
+) -> Record | None:
+    """Return the record that an earlier create stored, or None if the caller may insert it."""
+    record = _lock_record_id(model, record_id)
+    if record and record.user_id != user.pk:
+        raise DomainError("id_conflict", "Another user's record has this id.")
+    if not record and Tombstone.objects.filter(user_id=user.pk, record_id=record_id).exists():
+        raise DomainError("record_deleted", "The record with this id was deleted.", status=410)
+    return record
+
+
+def lock_own_record(
+    records: QuerySet[Record], *, user: AbstractBaseUser, record_id: UUID
+) -> Record:
+    """Return the record of `records` that `user` may edit; any other id is a 404."""
+    locked_records = records.select_for_update(of=["self"], no_key=True)
+    return get_object_or_404(locked_records, id=record_id, user_id=user.pk)
+
+
+def apply_edit(
+    record: UserRecord, *, changes: Mapping[str, Any], edited_at: datetime | None
+) -> set[str]:
+    """Set each field of `changes` that has no later edit, and return the names of those set.
+
+    `record` comes from `lock_own_record`, and the caller saves it.
+    """
+    edit_time = (edited_at or timezone.now()).timestamp()
+    applied_names = {name for name in changes if record.field_edit_times.get(name, 0) <= edit_time}
+    for name in applied_names:
+        setattr(record, name, changes[name])
+        record.field_edit_times[name] = edit_time
+    return applied_names
+
+
+def delete_own_record(
+    model: type[Record], *, user: AbstractBaseUser, record_id: UUID
+) -> Record | None:
+    """Delete and return the record, or return None if it is gone or has not arrived yet."""
+    record = _lock_record_id(model, record_id)
+    if record and record.user_id != user.pk:
+        raise NotFound
+    tombstone = Tombstone(user_id=user.pk, record_id=record_id)
+    Tombstone.objects.bulk_create([tombstone], ignore_conflicts=True)
+    if record:
+        record.delete()
+        record.id = record_id  # Django clears the primary key of a deleted instance.
+    return record
+
+
+def _lock_record_id(model: type[Record], record_id: UUID) -> Record | None:
+    """Return the record, after taking an advisory lock, which needs no existing row."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(uuid_hash_extended(%s, 0))", [record_id])
+    return model._default_manager.filter(id=record_id).first()

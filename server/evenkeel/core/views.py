@@ -1,0 +1,62 @@
+"""The base classes of every API view."""
+
+from typing import TYPE_CHECKING, Any, cast
+
+from django.core.exceptions import ValidationError
+from django.db.models import QuerySet
+from djangorestframework_camel_case.util import underscoreize
+from rest_framework.exceptions import NotFound
+from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
+from rest_framework.views import APIView
+
+from evenkeel.core.pagination import Pagination
+
+if TYPE_CHECKING:
+    from evenkeel.accounts.models import User
+
+SerializerClass = type[BaseSerializer[Any]]
+
+
+class ApiView(APIView):
+    """A route for signed-in users: it validates, calls a service or selector, and serializes."""
+
+    pagination_class = Pagination
+
+    @property
+    def user(self) -> "User":
+        return cast("User", self.request.user)
+
+    def read_body(self, serializer_class: SerializerClass) -> dict[str, Any]:
+        """Return the validated body. Every field of a PATCH is optional."""
+        is_partial = self.request.method == "PATCH"
+        return _validate_input(serializer_class(data=self.request.data, partial=is_partial))
+
+    def read_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
+        parameters = underscoreize(self.request.query_params.dict())
+        return _validate_input(serializer_class(data=parameters))
+
+    def serialize(self, serializer_class: SerializerClass, value: Any, many: bool = False) -> Any:
+        """Return the JSON of `value`. The serializer finds the user in `context["viewer"]`."""
+        context = {"request": self.request, "viewer": self.user}
+        return serializer_class(value, many=many, context=context).data
+
+    def paginate(self, serializer_class: SerializerClass, records: QuerySet[Any]) -> Response:
+        paginator = self.pagination_class()
+        try:
+            page = paginator.paginate_queryset(records, self.request)
+        except ValidationError as error:  # The cursor's position does not fit the ordering field.
+            raise NotFound(paginator.invalid_cursor_message) from error
+        return paginator.get_paginated_response(self.serialize(serializer_class, page, many=True))
+
+
+class PublicView(ApiView):
+    """A route that needs no session and ignores the Authorization header."""
+
+    authentication_classes = ()
+    permission_classes = ()
+
+
+def _validate_input(serializer: BaseSerializer[Any]) -> dict[str, Any]:
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,49 @@
+"""Which couple a request may read from or write to."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from django.db.models import Model, Q, QuerySet
+
+from evenkeel.accounts.models import User
+from evenkeel.core.errors import DomainError
+from evenkeel.couples.models import Couple
+
+Record = TypeVar("Record", bound=Model)
+
+
+class CoupleEndedError(DomainError):
+    def __init__(self) -> None:
+        super().__init__("couple_ended", "coupleId is not the caller's active couple.")
+
+
+def list_couple_records(model: type[Record], *, viewer: User) -> QuerySet[Record]:
+    """Return the records whose `couple` is the viewer's active one; none for a solo viewer."""
+    couple = viewer.active_couple
+    records = model._default_manager
+    return records.filter(couple=couple) if couple else records.none()
+
+
+def list_couples(*, user: User) -> QuerySet[Couple]:
+    """Return the couples in which `user` is or was paired."""
+    return Couple.objects.filter(Q(inviter=user) | Q(invitee=user), paired_at__isnull=False)
+
+
+def get_active_couple(*, user: User) -> Couple:
+    """Return the user's active couple, or answer 409 `not_paired`."""
+    if user.active_couple is None:
+        raise DomainError("not_paired", "The caller has no partner.")
+    return user.active_couple
+
+
+def lock_active_couple(*, user: User, couple_id: UUID) -> Couple:
+    """Return the user's active couple if its id is `couple_id`, or answer 409 `couple_ended`.
+
+    The row stays locked until the commit, so the couple cannot end meanwhile, and the couple's
+    other locking writes wait. That makes a check followed by an insert safe.
+    """
+    couple = user.active_couple
+    locked_rows = Couple.objects.select_for_update(no_key=True).filter(id=couple_id, ended_at=None)
+    if couple is None or couple.id != couple_id or not locked_rows.exists():
+        raise CoupleEndedError
+    return couple

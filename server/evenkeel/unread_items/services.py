@@ -1,0 +1,68 @@
+from uuid import UUID
+
+from django.db.models import Q
+
+from evenkeel.accounts.models import User
+from evenkeel.core.events import publish_event
+from evenkeel.couples.models import Couple
+from evenkeel.push.models import PendingPush
+from evenkeel.push.services import queue_push
+from evenkeel.unread_items.kinds import PUSH_BODY_BY_KIND, UnreadKind
+from evenkeel.unread_items.models import UnreadItem
+
+
+def notify_partner(*, sender: User, kind: UnreadKind, item_id: UUID) -> None:
+    """Give the sender's partner, if there is one, an unread item with its event and push."""
+    couple, partner_id = sender.active_couple, sender.partner_id
+    if couple and partner_id:
+        add_unread_item(
+            couple=couple, recipient_id=partner_id, kind=kind, item_id=item_id, sender=sender
+        )
+
+
+def add_unread_item(
+    *,
+    couple: Couple,
+    recipient_id: UUID,
+    kind: UnreadKind,
+    item_id: UUID,
+    sender: User | None = None,
+) -> None:
+    """Add an unread item, or renew the one that the recipient has for this kind and record."""
+    UnreadItem.objects.bulk_create(
+        [UnreadItem(couple=couple, recipient_id=recipient_id, kind=kind, item_id=item_id)],
+        update_conflicts=True,
+        unique_fields=["item_id", "kind", "recipient"],
+        update_fields=["created_at"],
+    )
+    publish_event(resource="unread-items", record_id=item_id, user_ids=[recipient_id])
+    if body := PUSH_BODY_BY_KIND.get(kind):
+        queue_push(
+            couple=couple,
+            recipient_id=recipient_id,
+            sender=sender,
+            kind=kind,
+            item_id=item_id,
+            body=body,
+        )
+
+
+def remove_unread_items(*, item_id: UUID, kind: UnreadKind | None = None) -> None:
+    """Withdraw a record's unread items and undelivered pushes: all, or those of one `kind`."""
+    condition = Q(item_id=item_id, kind=kind) if kind else Q(item_id=item_id)
+    recipient_ids = list(UnreadItem.objects.filter(condition).values_list("recipient", flat=True))
+    if recipient_ids:
+        _delete_items_and_pushes(condition)
+        publish_event(resource="unread-items", record_id=item_id, user_ids=recipient_ids)
+
+
+def mark_items_seen(*, user: User, item_ids: list[UUID]) -> None:
+    """Remove the user's unread items for the records that they opened."""
+    if _delete_items_and_pushes(Q(recipient=user, item_id__in=item_ids)):
+        publish_event(resource="unread-items", record_id=item_ids[0], user_ids=[user.id])
+
+
+def _delete_items_and_pushes(condition: Q) -> int:
+    PendingPush.objects.filter(condition).delete()
+    item_count, _ = UnreadItem.objects.filter(condition).delete()
+    return item_count

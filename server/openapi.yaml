@@ -1,0 +1,671 @@
+openapi: 3.1.0
+info:
+  title: Evenkeel API
+  version: 1.0.0
+paths:
+  /api/v1/auth/login:
+    post:
+      operationId: auth_login_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/signup:
+    post:
+      operationId: auth_signup_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignupRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/calendar:
+    get:
+      operationId: calendar_retrieve
+      description: The previous, current and next week in the couple's zone, or a
+        solo user's own.
+      tags:
+      - calendar
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Calendar'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/couples:
+    post:
+      operationId: couples_create
+      description: Create the caller's invite, or replace its code.
+      tags:
+      - couples
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CoupleSettingsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Couple'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/couples/current:
+    patch:
+      operationId: couples_current_partial_update
+      tags:
+      - couples
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCoupleSettingsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Couple'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/couples/invites/{code}:
+    get:
+      operationId: couples_invites_retrieve
+      description: Name the inviter, for the confirmation before joining.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - couples
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/couples/join:
+    post:
+      operationId: couples_join_create
+      tags:
+      - couples
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/health:
+    get:
+      operationId: health_retrieve
+      description: Check that the server reaches its database.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/me/push-token:
+    put:
+      operationId: me_push_token_update
+      description: Set the native push token of the calling device.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/unread-items:
+    get:
+      operationId: unread_items_list
+      description: What awaits the caller, most important first.
+      tags:
+      - unread-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadItemList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/unread-items/mark-seen:
+    post:
+      operationId: unread_items_mark_seen_create
+      tags:
+      - unread-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkSeenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+components:
+  schemas:
+    Calendar:
+      type: object
+      properties:
+        timezone:
+          type: string
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarWeek'
+      required:
+      - timezone
+      - weeks
+    CalendarDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        startsAt:
+          type: string
+          format: date-time
+      required:
+      - date
+      - startsAt
+    CalendarWeek:
+      type: object
+      properties:
+        weekKey:
+          type: string
+          pattern: ^2\d{3}-W\d{2}$
+        endsAt:
+          type: string
+          format: date-time
+          description: The first instant of the following week.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarDay'
+      required:
+      - days
+      - endsAt
+      - weekKey
+    Couple:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        timezone:
+          type: string
+        inviteCode:
+          type:
+          - string
+          - 'null'
+        inviteUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        inviteExpiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        pairedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - id
+      - inviteCode
+      - inviteExpiresAt
+      - inviteUrl
+      - pairedAt
+      - timezone
+    CoupleSettingsRequest:
+      type: object
+      properties:
+        timezone:
+          type: string
+          minLength: 1
+    Health:
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+      required:
+      - status
+    Invite:
+      type: object
+      properties:
+        inviterName:
+          type: string
+      required:
+      - inviterName
+    JoinRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          description: An invite code or link.
+          maxLength: 500
+      required:
+      - code
+    LoginRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    MarkSeenRequest:
+      type: object
+      properties:
+        itemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The ids of the opened records.
+          maxItems: 500
+      required:
+      - itemIds
+    Partner:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        interests:
+          type: array
+          items:
+            type: string
+      required:
+      - displayName
+      - id
+      - interests
+    PatchedCoupleSettingsRequest:
+      type: object
+      properties:
+        timezone:
+          type: string
+          minLength: 1
+    PatchedProfileRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 50
+        interests:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 30
+          maxItems: 10
+        city:
+          type: string
+          maxLength: 100
+        budget:
+          enum:
+          - low
+          - medium
+          - high
+          type: string
+        timezone:
+          type: string
+          minLength: 1
+        quietStart:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        quietEnd:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        reminderTone:
+          enum:
+          - gentle
+          - direct
+          type: string
+        eveningReminderEnabled:
+          type: boolean
+        balanceChipStyle:
+          enum:
+          - percentages
+          - words
+          type: string
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+      required:
+      - platform
+      - token
+    SignIn:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SignupRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 8
+          maxLength: 128
+        timezone:
+          type: string
+          minLength: 1
+      required:
+      - email
+      - password
+    UnreadItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - feeling
+          - help_request
+          - pact_proposal
+          - feeling_reply
+          - thank_you
+          - surprise_card
+          - help_request_update
+          - pact_update
+          - pact_skip
+          - story
+          - answer
+          - gratitude
+          - moment
+          type: string
+        itemId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - itemId
+      - kind
+    UnreadItemList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnreadItem'
+      required:
+      - results
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        interests:
+          type: array
+          items:
+            type: string
+        city:
+          type: string
+        budget:
+          enum:
+          - low
+          - medium
+          - high
+          type: string
+        timezone:
+          type: string
+        quietStart:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        quietEnd:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        reminderTone:
+          enum:
+          - gentle
+          - direct
+          type: string
+        eveningReminderEnabled:
+          type: boolean
+        balanceChipStyle:
+          enum:
+          - percentages
+          - words
+          type: string
+        email:
+          type: string
+        hasPassword:
+          type: boolean
+        coupleId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        couple:
+          oneOf:
+          - $ref: '#/components/schemas/Couple'
+          - type: 'null'
+        partner:
+          oneOf:
+          - $ref: '#/components/schemas/Partner'
+          - type: 'null'
+      required:
+      - balanceChipStyle
+      - budget
+      - city
+      - couple
+      - coupleId
+      - displayName
+      - email
+      - eveningReminderEnabled
+      - hasPassword
+      - id
+      - interests
+      - partner
+      - quietEnd
+      - quietStart
+      - reminderTone
+      - timezone
+    Error:
+      type: object
+      required:
+      - type
+      - errors
+      properties:
+        type:
+          type: string
+          enum:
+          - validation_error
+          - client_error
+          - server_error
+        errors:
+          type: array
+          items:
+            type: object
+            required:
+            - code
+            - detail
+            - attr
+            properties:
+              code:
+                type: string
+              detail:
+                type: string
+              attr:
+                type:
+                - string
+                - 'null'
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Error'
