@@ -76,4 +76,5 @@ def parse_token(message_text: str | None) -> str:
         return ""
 
 
-websocket_application = URLRouter([path("api/v1/events", EventsConsumer.as_asgi())])
+# The type stubs of `path` accept only HTTP views.
+websocket_application = URLRouter([path("api/v1/events", EventsConsumer.as_asgi())])  # type: ignore[arg-type, list-item]

@@ -1,5 +1,5 @@
 from datetime import time
-from typing import ClassVar
+from typing import ClassVar, Self
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -53,7 +53,7 @@ class User(AbstractBaseUser):
     )
     created_at = models.DateTimeField(default=now)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
 

@@ -17,7 +17,7 @@ else:
 
 
 class EncryptedTextField(TextField):
-    def get_prep_value(self, value: str | None) -> str | None:
+    def get_prep_value(self, value: Any) -> str | None:
         return None if value is None else encrypt_bytes(value.encode()).decode()
 
     def from_db_value(self, value: str | None, *args: Any) -> str | None:

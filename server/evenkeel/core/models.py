@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from django.conf import settings
 from django.db import models
@@ -10,6 +10,7 @@ class UserRecord(models.Model):
 
     id = models.UUIDField(primary_key=True, default=uuid4)
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
+    user_id: UUID
     created_at = models.DateTimeField(default=timezone.now)
     # Field name to the POSIX time of its latest edit; see `records.apply_edit`.
     field_edit_times = models.JSONField(default=dict)

@@ -31,7 +31,9 @@ class Command(BaseCommand):
 def create_database(*, reset: bool) -> None:
     database: dict[str, Any] = settings.DATABASES["default"]
     name = sql.Identifier(database["NAME"])
-    address = {key.lower(): database[key] or None for key in ("HOST", "PORT", "USER", "PASSWORD")}
+    address = {
+        key.lower(): database[key] for key in ("HOST", "PORT", "USER", "PASSWORD") if database[key]
+    }
     with psycopg.connect(
         dbname="postgres", autocommit=True, connect_timeout=5, **address
     ) as server:
