@@ -13,6 +13,7 @@ const APPROXIMATION = '(?:(?:about|around|like) )?';
 
 const RESCHEDULING_PATTERN =
   /\b(?:reschedul\w+|(?:moved?|changed?|pushed|switched) .*(?:appointment|appt|booking|dentist|doctor|meeting|reservation|thermostat))\b/;
+const BOOKING_PATTERN = /\b(?:for|next) (?:[a-z]+day|tomorrow|tonight)$/;
 const NUMBERED_ITEM_PATTERN = /\b(?:age[ds]?|chapters?|grades?|pages?|questions?|sizes?|steps?)$/;
 const RANGE_END_PATTERN =
   /^(?:$|[^a-z\d]|(?:and|then|i|on|with|last|this|today|tonight|yesterday|\w+ing|\w+ed)\b)/;
@@ -38,8 +39,9 @@ function rewriteRange({ groups, tokens, before, after }) {
   const hasClockWord = tokens.some(({ key }) => /^(?:from|between|[ap]m|till?|until)$|:/.test(key));
   const isClockRange =
     (hasClockWord || RANGE_END_PATTERN.test(after)) &&
-    !RESCHEDULING_PATTERN.test(before) &&
-    !NUMBERED_ITEM_PATTERN.test(before);
+    ![RESCHEDULING_PATTERN, BOOKING_PATTERN, NUMBERED_ITEM_PATTERN].some((pattern) =>
+      pattern.test(before),
+    );
   return isClockRange ? [createMarker(DURATION, { minutes: getElapsedMinutes(groups) })] : null;
 }
 

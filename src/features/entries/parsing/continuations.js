@@ -9,10 +9,10 @@ import {
   isVerb,
 } from './verbs.js';
 import {
-  ACTIVITY_NOUNS,
   CHORE_NOUNS,
   createWordSet,
   DETERMINERS,
+  isTaskNoun,
   PARTICLES,
   PREPOSITIONS,
   SUBORDINATORS,
@@ -26,6 +26,13 @@ const OBJECT_PRONOUNS = createWordSet('it them');
 const FIXED_PAIR_PATTERN =
   /^(?:(?:trash|garbage|rubbish|bins) recycling|bath(?:time)? bed(?:time)?|pick drop|wash fold)$/;
 
+const COMPLETE_ACTION_PATTERN =
+  /^(?:babysat|exercised|gardened|read|studied|volunteered|wash\w* up|washing|worked(?: out)?)$/;
+const COMPOUND_NOUN_PATTERN = /^(?:book club|dry clean|phone (?:bill|call)|post office|water bill)/;
+const PURPOSE_PATTERN =
+  /^(?:(?:went|ran|drove) (?:pharmacy|shops?|store|supermarket) (?:bought|got)|(?:called|rang|phoned|emailed) \S+ (?:asked|left))$/;
+const MEAL_NOUNS = createWordSet('breakfast lunch dinner');
+
 const getLastWord = ({ words }) => words[words.length - 1];
 const hasSubject = ({ tokens }) => tokens.some(({ key }) => /^(?:i|we)(?:'ve)?$/.test(key));
 const isBareVerb = (words) =>
@@ -38,6 +45,21 @@ function isRemark(segment) {
   return REMARK_WORDS.has(head) || head === 'because' || (isDependent && !hasSubject(segment));
 }
 
+/** Matches a `task` that is only the start of a sentence: "Sam and I", "while she napped, I". */
+function isIncomplete({ head, tail, hasDuration }, { boundary, tokens }) {
+  if (head !== tail || hasDuration) return false;
+  const [firstWord] = head.words;
+  if (firstWord === 'me' || firstWord === "didn't") return true;
+  if (SUBORDINATORS.has(firstWord)) return !/^(?:i|we)$|ing$/.test(head.words[1] ?? '');
+  const isName = head.words.length <= 2 && !isVerb(firstWord) && !isActivityPhrase(head.words);
+  return isName && boundary === Boundary.AND && tokens[0].key === 'i';
+}
+
+/** Matches "went to the store and bought milk" and "called the school and asked about the trip". */
+function isPurpose(previous, { words }) {
+  return PURPOSE_PATTERN.test(`${previous.words[0]} ${getLastWord(previous)} ${words[0]}`);
+}
+
 /** Matches "washed and folded the towels" and "folded the laundry and put it away". */
 function hasSharedObject(previous, { words, hasDuration, boundary }) {
   if (!isVerb(words[0])) return false;
@@ -45,7 +67,7 @@ function hasSharedObject(previous, { words, hasDuration, boundary }) {
   if (!isBareVerb(previous.words) || CHORE_NOUNS.has(previous.words[0])) return false;
 
   const group = findIntransitiveGroup(previous.words[0]);
-  if (!group) return !/^wash\w* up$|^read$|^washing$/.test(previous.words.join(' '));
+  if (!group) return !COMPLETE_ACTION_PATTERN.test(previous.words.join(' '));
   const hasComplement = words.length > 1 || hasDuration;
   return boundary === Boundary.AND && hasComplement && group === findIntransitiveGroup(words[0]);
 }
@@ -60,16 +82,25 @@ function startsWithAction(task, segment) {
 }
 
 function isActivityPhrase(words) {
-  return words.slice(0, 4).some((word) => CHORE_NOUNS.has(word) || ACTIVITY_NOUNS.has(word));
+  return words.slice(0, 4).some(isTaskNoun);
+}
+
+/** Matches "school run" and "bedtime with Mia", but not "laundry detergent". */
+function hasTaskNounHead(words) {
+  const modifierIndex = words.findIndex((word) => PREPOSITIONS.has(word) || PARTICLES.has(word));
+  return isTaskNoun(words[modifierIndex - 1]) || isTaskNoun(words[words.length - 1]);
 }
 
 /** Matches the last segment of "bought milk, eggs and bread" but not of "did dishes and laundry". */
 function isListItem(task, { words, boundary, hasDuration }) {
-  const [verb] = task.head.words;
-  const hasSpecificVerb = isVerb(verb) && !GENERIC_VERBS.has(verb);
+  const [verb, object] = task.head.words;
+  const hasSpecificVerb =
+    isVerb(verb) && !GENERIC_VERBS.has(verb) && !COMPOUND_NOUN_PATTERN.test(`${verb} ${object}`);
   if (isBareVerb(task.tail.words) && task.tail === task.head) return false;
   if (boundary === Boundary.COMMA) {
-    return hasSpecificVerb && !hasDuration && !task.tail.hasDuration && !isActivityPhrase(words);
+    const isMealList = MEAL_NOUNS.has(getLastWord(task.tail)) && MEAL_NOUNS.has(words[0]);
+    const isObject = isMealList || !hasTaskNounHead(words);
+    return hasSpecificVerb && isObject && !hasDuration && !task.tail.hasDuration;
   }
   return hasSpecificVerb || !isActivityPhrase(words);
 }
@@ -93,7 +124,8 @@ export function isContinuation(task, segment) {
 
   const pair = `${getLastWord(task.tail)} ${segment.words[0]}`;
   if (segment.boundary === Boundary.AND && FIXED_PAIR_PATTERN.test(pair)) return true;
-  if (isCoveredByDuration(task, segment)) return true;
-  if (!task.tail.hasDuration && hasSharedObject(task.tail, segment)) return true;
+  if (isIncomplete(task, segment) || isCoveredByDuration(task, segment)) return true;
+  const isSameAction = hasSharedObject(task.tail, segment) || isPurpose(task.tail, segment);
+  if (isSameAction && !task.tail.hasDuration) return true;
   return !startsWithAction(task, segment) && isListItem(task, segment);
 }

@@ -2,16 +2,18 @@ import { CLOCK_RANGE_RULES } from './clockRanges.js';
 import { applyRules, createRule } from './rewriteRules.js';
 import { createMarker, DURATION, isDuration } from './tokens.js';
 import { isPastVerb } from './verbs.js';
+import { CHORE_NOUNS, isTaskNoun } from './vocabulary.js';
 
 const NUMBER = String.raw`\d{1,9}(?:\.\d+)?`;
 const HOURS = '(?:- )?(?:hours?|hrs?|h)';
-const MINUTES = '(?:- )?(?:minutes?|minuets|mintues|minuts|mins?|mn|m)';
+const MINUTES = '(?:- )?(?:minut(?:es?|en|os|i|s)|minuets|mintues|mins?|mn|m)';
 const UNIT = `(?:(?:more|whole|full|solid|extra) )?(?:(${HOURS})|${MINUTES})`;
 const COUNTED_NOUN = '(?:loads?|times|bags?|kids|shirts|[ap]m)';
 const APPROXIMATION = String.raw`(?:about|around|roughly|approx\.?|approximately|like|maybe|probably|almost|nearly|just|only|over|under|another|at least|close to|a (?:good|solid|full|whole|bit|little)|~)`;
 const BACK_REFERENCE =
   '(?:(?:that|it|which|this|they|the whole thing) (?:all |only )?(?:took|was|lasted)|took|takes|taking|lasted|was)';
 
+const TOPIC_PREFIX_PATTERN = /\b(?:every|(?:booked|scheduled) an?)$/;
 const OFFSET_SUFFIX_PATTERN = /^(?:ago|away|early|late|later|old|pharmacy)(?: |$)/;
 const CLAUSE_END_PATTERN = /^(?:$|[,.;)\n]|(?:and|then|each|yesterday|today)\b)/;
 const QUANTITY_CONTEXT_PATTERN =
@@ -23,7 +25,9 @@ const createDuration = (minutes, unitMinutes) =>
 /** Creates a rule for an amount of time. Offsets such as "2 hours ago" are not durations. */
 function createAmountRule(source, createAmount) {
   return createRule(source, ({ groups, before, after }) =>
-    OFFSET_SUFFIX_PATTERN.test(after) || /\bevery$/.test(before) ? null : [createAmount(groups)],
+    OFFSET_SUFFIX_PATTERN.test(after) || TOPIC_PREFIX_PATTERN.test(before)
+      ? null
+      : [createAmount(groups)],
   );
 }
 
@@ -52,6 +56,7 @@ const AMOUNT_RULES = [
   createAmountRule(`(\\d\\d?):([0-5]\\d) ${HOURS}`, ([hours, minutes]) =>
     createDuration(hours * 60 + Number(minutes)),
   ),
+  createAmountRule(`(\\d{1,3}) ['′](?! (?:s|\\d+) )`, ([minutes]) => createUnitDuration(minutes)),
   createAmountRule('an hour or 2', () => createDuration(90)),
   createAmountRule(`(${NUMBER}) (?:to|or|-) (${NUMBER}) ${UNIT}`, ([low, high, hourUnit]) =>
     createUnitDuration((Number(low) + Number(high)) / 2, hourUnit),
@@ -72,8 +77,16 @@ const AMOUNT_RULES = [
 function createUnitlessRule(hasExplicitDuration) {
   return createRule(String.raw`\d{1,3}`, ({ tokens: [{ key }], before, after }) => {
     const minutes = Number(key);
-    const isAtClauseEnd = CLAUSE_END_PATTERN.test(after) || isPastVerb(after.split(' ')[0]);
-    if (!isAtClauseEnd || before === '' || minutes < 5) return null;
+    const [nextKey] = after.split(' ');
+    if (before === '' || minutes < 5) return null;
+    if (hasExplicitDuration && /(?:,|\band|\bthen)$/.test(before) && /^on$|ing$/.test(nextKey)) {
+      return [createDuration(minutes)];
+    }
+    const isAtClauseEnd =
+      CLAUSE_END_PATTERN.test(after) ||
+      isPastVerb(nextKey) ||
+      (CHORE_NOUNS.has(nextKey) && isTaskNoun(before.split(' ').pop()));
+    if (!isAtClauseEnd) return null;
     if (/\b(?:took|took me|for about|for like|another)$/.test(before)) {
       return [createDuration(minutes)];
     }
@@ -96,7 +109,7 @@ const PHRASE_RULES = [
     tokens.slice(1),
   ),
   createRule(
-    `(?:(each) )?(?:(?:${BACK_REFERENCE}(?: me| us)?|spent|spend|spending|for|in) )?(?:${APPROXIMATION} ){0,3}${DURATION}` +
+    `(?:(each|both(?= took)) )?(?:(?:${BACK_REFERENCE}(?: me| us)?|spent|spend|spending|for|in) )?(?:${APPROXIMATION} ){0,3}${DURATION}` +
       '(?: (?:or so|or something|(?:- )?ish|long|straight|give or take|tops)){0,2}' +
       '(?: (each way)| (each|apiece)(?: time)?| ((?:in )?total|altogether|all together|in all))?',
     ({ tokens, groups: [leadingEach, eachWay, trailingEach, total] }) => {

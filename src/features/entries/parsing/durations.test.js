@@ -84,3 +84,20 @@ test.each([
 ])('does not clamp minutes: %j', (text, expected) => {
   expect(parseMinutes(text)).toEqual(expected);
 });
+
+test.each([
+  ["ironing 25'", [25]],
+  ['mowed for one point five hours', [90]],
+  ['Küche geputzt, 30 Minuten', [30]],
+  ['spent 20 minutes on dishes and 30 on laundry', [20, 30]],
+  ['dog walk 30 dishes 15', [30, 15]],
+])('reads other notations: %j', (text, expected) => {
+  expect(parseMinutes(text)).toEqual(expected);
+});
+
+test.each([
+  ['booked a 2 hour cleaning', [null]],
+  ['booked a sitter for Friday from 6 to 10', [null]],
+])('ignores the length of a booking: %j', (text, expected) => {
+  expect(parseMinutes(text)).toEqual(expected);
+});

@@ -28,6 +28,9 @@ const NUMBER_RULES = [
     `(?:(?:a|${DIGIT}) )?hundred(?: (?:and )?${BELOW_HUNDRED})?|${BELOW_HUNDRED}`,
     ({ tokens }) => mergeTokens(tokens, tokens.reduce(addNumberWord, 0)),
   ),
+  createRule(String.raw`(\d+) point (\d+)`, ({ tokens, groups }) =>
+    mergeTokens(tokens, groups.join('.')),
+  ),
   createRule(String.raw`(\d+) and (?:a )?(half|quarter)`, ({ tokens, groups: [whole, fraction] }) =>
     mergeTokens(tokens, Number(whole) + (fraction === 'half' ? 0.5 : 0.25)),
   ),

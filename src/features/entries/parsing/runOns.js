@@ -37,7 +37,11 @@ function canEndTask({ key }) {
 function isTaskStart(tokens, index, headKey) {
   const [previous, { key }, next] = tokens.slice(index - 1, index + 2);
   if (!canEndTask(previous)) return false;
-  if (CHORE_NOUNS.has(key)) return CHORE_NOUNS.has(previous.key) && previous.key !== key;
+  if (CHORE_NOUNS.has(key)) {
+    return isDuration(previous)
+      ? CHORE_NOUNS.has(headKey)
+      : CHORE_NOUNS.has(previous.key) && previous.key !== key;
+  }
 
   const hasObject = isWord(next) && !PREPOSITIONS.has(next.key);
   if (!isPastAction(key, next?.key)) {

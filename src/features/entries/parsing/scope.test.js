@@ -13,6 +13,7 @@ test.each([
   ['on Monday I mowed and raked the yard, then yesterday I baked', [3, 1]],
   ['yesterday i mowed the lawn today i washed the car', [1, 0]],
   ['Yesterday I mowed. Then I baked.', [1, 1]],
+  ['Fed the cat. Yesterday, for 30 minutes, I mowed', [0, 1]],
   ['Mowed yesterday. Fed the cat.', [1, 0]],
   ['Fed the cat. Mowed yesterday.', [0, 1]],
   ['Yesterday:\ndishes\nlaundry\nToday:\ngroceries', [1, 1, 0]],

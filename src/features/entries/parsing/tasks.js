@@ -1,12 +1,12 @@
 import { isContinuation } from './continuations.js';
 import { applyCorrection } from './corrections.js';
+import { getElidedTokens } from './ellipsis.js';
 import { Boundary, splitSegments } from './segments.js';
-import { isWord } from './tokens.js';
-import { isPastVerb } from './verbs.js';
-import { DETERMINERS } from './vocabulary.js';
 
 // A correction rebuilds its task, so the limit keeps repeated corrections linear.
 const MAX_CORRECTED_TOKEN_COUNT = 40;
+
+const hasWords = (segment) => segment.words.length > 0;
 
 function createTask(sentenceIndex) {
   return { tokens: [], sentenceIndex, head: null, tail: null, hasDuration: false, hasDay: false };
@@ -21,49 +21,45 @@ function isCorrection(task, { boundary, words }) {
 }
 
 function appendSegment(task, segment) {
-  const hasWords = segment.words.length > 0;
   if (isCorrection(task, segment)) {
     task.tokens = applyCorrection(task.tokens, segment.tokens);
   } else {
-    const separators = hasWords && task.head ? segment.separators : [];
-    [...separators, ...segment.tokens].forEach((token) => task.tokens.push(token));
+    const [firstToken, ...otherTokens] = segment.tokens;
+    const leadingTokens =
+      hasWords(segment) && task.head
+        ? [...segment.separators, firstToken]
+        : [{ ...firstToken, prefix: ' ' }];
+    [...leadingTokens, ...otherTokens].forEach((token) => task.tokens.push(token));
   }
   task.hasDuration ||= segment.hasDuration;
   task.hasDay ||= segment.hasDay;
-  if (hasWords) {
+  if (hasWords(segment)) {
     task.head ??= segment;
     task.tail = segment;
   }
 }
 
-/** Reports whether `segment`, which holds only a duration or a day, introduces `nextSegment`. */
-function isIntroduction(task, segment, nextSegment) {
-  if (!nextSegment || nextSegment.boundary === Boundary.CORRECTION) return false;
-  if (segment.hasDuration) return task.hasDuration;
-  return task.hasDay || segment.boundary >= nextSegment.boundary;
+/** Reports whether `segment`, which holds only a duration or a day, belongs to the next title. */
+function isIntroduction(task, segment, nextSegments) {
+  const titleSegment = nextSegments.find(hasWords);
+  if (!titleSegment || titleSegment.boundary === Boundary.CORRECTION) return false;
+  if (segment.boundary < titleSegment.boundary) return false;
+  return segment.hasDay || task.hasDuration;
 }
 
-function isNewTask(task, segment, nextSegment) {
-  if (!task.head || isCorrection(task, segment)) return false;
-  return segment.words.length > 0
-    ? !isContinuation(task, segment)
-    : isIntroduction(task, segment, nextSegment) && nextSegment.words.length > 0;
-}
+/** Returns the task that `segment` starts, or null if `segment` is part of the current `task`. */
+function createNextTask(task, [segment, ...nextSegments], sentenceIndex) {
+  if (!task.head || isCorrection(task, segment)) return null;
+  const nextTask = createTask(sentenceIndex);
+  if (hasWords(segment)) {
+    if (isContinuation(task, segment)) return null;
+    return { ...nextTask, tokens: getElidedTokens(task, segment) };
+  }
+  if (isIntroduction(task, segment, nextSegments)) return nextTask;
 
-/** Repeats the verb of `task` in `segment`: "cleaned the hall 10 min and the porch 5 min". */
-function restoreElidedVerb({ head }, segment) {
-  const objectIndex = segment.tokens.findIndex(isWord);
-  const isElided =
-    segment.tokens[objectIndex]?.key === 'the' &&
-    !segment.words.some(isPastVerb) &&
-    isPastVerb(head.words[0]) &&
-    DETERMINERS.has(head.words[1]);
-  if (!isElided || segment.boundary === Boundary.SENTENCE) return segment;
-
-  const tokens = [...segment.tokens];
-  const verb = head.tokens.find(({ key }) => key === head.words[0]);
-  tokens.splice(objectIndex, 1, verb, { ...tokens[objectIndex], prefix: ' ' });
-  return { ...segment, tokens };
+  const hasSecondValue = segment.hasDay ? task.hasDay : task.hasDuration;
+  if (!hasSecondValue || segment.boundary === Boundary.COMMA) return null;
+  return { ...nextTask, tokens: getElidedTokens(task, segment), head: task.head, tail: task.tail };
 }
 
 /**
@@ -76,13 +72,9 @@ export function splitTasks(tokens) {
   splitSegments(tokens).forEach((segment, index, segments) => {
     const task = tasks[tasks.length - 1];
     if (segment.boundary === Boundary.SENTENCE && task.head) sentenceIndex += 1;
-    if (isNewTask(task, segment, segments[index + 1])) {
-      const nextTask = createTask(sentenceIndex);
-      appendSegment(nextTask, restoreElidedVerb(task, segment));
-      tasks.push(nextTask);
-    } else {
-      appendSegment(task, segment);
-    }
+    const nextTask = createNextTask(task, segments.slice(index, index + 3), sentenceIndex);
+    if (nextTask) tasks.push(nextTask);
+    appendSegment(nextTask ?? task, segment);
   });
   return tasks;
 }

@@ -66,3 +66,27 @@ test.each([
 ])('keeps a remark with its task: %j', (text, expected) => {
   expect(parseTitles(text)).toEqual(expected);
 });
+
+test.each([
+  ['Sam and I cleaned the garage', ['Sam and I cleaned the garage']],
+  ['me and the kids baked cookies', ['Me and the kids baked cookies']],
+  ['went to the store and bought milk', ['Went to the store and bought milk']],
+  ['called the school and asked about the trip', ['Called the school and asked about the trip']],
+  ['made breakfast, lunch and dinner', ['Made breakfast, lunch and dinner']],
+  [
+    'bought apples, laundry detergent and trash bags',
+    ['Bought apples, laundry detergent and trash bags'],
+  ],
+])('keeps one activity together: %j', (text, expected) => {
+  expect(parseTitles(text)).toEqual(expected);
+});
+
+test.each([
+  ['walked the dog yesterday and today', ['Walked the dog', 'Walked the dog']],
+  [
+    'walked Rex in the morning for 20 minutes and in the evening for 30',
+    ['Walked Rex in the morning', 'Walked Rex in the evening'],
+  ],
+])('repeats a task that has a second day or duration: %j', (text, expected) => {
+  expect(parseTitles(text)).toEqual(expected);
+});

@@ -4,7 +4,7 @@ import { isPastVerb } from './verbs.js';
 import { createWordSet } from './vocabulary.js';
 
 const LEADING_WORDS = createWordSet(`
-  a afterward afterwards already an even first for i i'd i'm i've im ive lastly later log maybe now of
+  a afterward afterwards already an even for i i'd i'm i've im ive lastly later maybe now of
   on probably the to we we're we've`);
 const TRAILING_WORDS = createWordSet(`
   about actually also and at but for from i like maybe of ok okay or please probably roughly so spent
@@ -17,6 +17,7 @@ const isSeparatorSymbol = (token) =>
 
 /** Reports whether `token` is dropped at the start of a title, given the `nextToken` after it. */
 export function isTitlePrefix(token, nextToken) {
+  if (token.key === 'on' && nextToken?.key === 'hold') return false;
   if (TENSE_AUXILIARIES.has(token.key)) {
     return isPastVerb(nextToken?.key) || /^(?:been|just|done|to)$|ing$/.test(nextToken?.key ?? '');
   }

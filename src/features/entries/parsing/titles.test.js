@@ -49,3 +49,21 @@ test.each([
 ])('uses the text as the title when it names no task: %j', (text, expected) => {
   expect(parseTitles(text)).toEqual(expected);
 });
+
+test.each([
+  ['I meant to add that I mopped', ['Mopped']],
+  ['log 20 minutes of ironing', ['Ironing']],
+  ['First I mopped, and that’s it. Thank you.', ['Mopped']],
+  ['After work, I picked up the the groceries', ['Picked up the groceries']],
+])('removes a framing phrase: %j', (text, expected) => {
+  expect(parseTitles(text)).toEqual(expected);
+});
+
+test.each([
+  ['took Max to the ER', ['Took Max to the ER']],
+  ['first aid kit restock', ['First aid kit restock']],
+  ['thank you cards', ['Thank you cards']],
+  ['called Ana to say thanks', ['Called Ana to say thanks']],
+])('keeps a word that resembles a filler: %j', (text, expected) => {
+  expect(parseTitles(text)).toEqual(expected);
+});

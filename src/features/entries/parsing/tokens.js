@@ -50,6 +50,7 @@ export function tokenizeText(text) {
   const source = text
     .replace(LIST_NUMBER_PATTERN, '')
     .replace(/\.{2,}/g, '…')
+    .replace(/([a-z]{2}\.)(?=[A-Z])/g, '$1 ')
     .replace(/(^|\s)\.(?=\d)/g, (match, space) => `${space}0.`);
   return Array.from(source.matchAll(TOKEN_PATTERN)).flatMap((match) => {
     const prefix = /\s/.test(source.charAt(match.index - 1)) ? ' ' : '';

@@ -30,3 +30,5 @@ export const ACTIVITY_NOUNS = createWordSet(`
   admin appointment bath baths breakfast budget call chores cleaning cleanup dinner drop drop-off
   dropoff emails lawn litter lunch lunches pick pick-up pickup plan planning prep routine run shop
   shopping tidy tidying trip vacuum visit walk wash washing work`);
+
+export const isTaskNoun = (key) => CHORE_NOUNS.has(key) || ACTIVITY_NOUNS.has(key);
