@@ -1,0 +1,54 @@
+"""The built-in recognizer: Moonshine Tiny (English), which the moonshine-voice package includes."""
+
+from collections.abc import Sequence
+from functools import cache
+
+import numpy as np
+from moonshine_voice import get_model_path
+
+from evenkeel.ai.tagging import load_corpus_phrases
+from evenkeel.ai.transcription.acoustic_model import AcousticModel
+from evenkeel.ai.transcription.audio import RECOGNITION_SAMPLE_RATE, Samples
+from evenkeel.ai.transcription.beam_search import BeamSearch
+from evenkeel.ai.transcription.language_model import HouseholdBias, TrigramModel
+from evenkeel.ai.transcription.segmentation import SpeechDetector, count_samples, split_at_pauses
+from evenkeel.ai.transcription.spoken_phrases import build_spoken_phrases
+from evenkeel.ai.transcription.tokenizer import Tokenizer
+
+MODEL_NAME = "tiny-en"
+CHUNK_PADDING_SECONDS = 0.3
+# Faster than anyone speaks. The limit ends decoding when the model repeats itself.
+MAX_TOKENS_PER_SECOND = 6.5
+
+
+class Recognizer:
+    """Not thread-safe, because its speech detector is not."""
+
+    def __init__(self) -> None:
+        model_directory = get_model_path(MODEL_NAME)
+        self._detector = SpeechDetector(model_directory)
+        self._acoustic_model = AcousticModel(model_directory)
+        self._tokenizer = Tokenizer(model_directory / "tokenizer.bin")
+        self._corpus_model = TrigramModel(build_spoken_phrases(load_corpus_phrases()))
+
+    def extract_speech(self, samples: Samples) -> Samples:
+        return self._detector.extract_speech(samples)
+
+    def transcribe_speech(self, speech: Samples, *, hint_phrases: Sequence[str] | None) -> str:
+        bias = None
+        if hint_phrases is not None:
+            bias = HouseholdBias(corpus_model=self._corpus_model, hint_phrases=hint_phrases)
+        texts = [self._transcribe_chunk(chunk, bias=bias) for chunk in split_at_pauses(speech)]
+        return " ".join(text for text in texts if text)
+
+    def _transcribe_chunk(self, chunk: Samples, *, bias: HouseholdBias | None) -> str:
+        samples = np.pad(chunk, count_samples(CHUNK_PADDING_SECONDS))
+        max_token_count = round(len(samples) / RECOGNITION_SAMPLE_RATE * MAX_TOKENS_PER_SECOND)
+        decoder = self._acoustic_model.create_decoder(samples)
+        search = BeamSearch(decoder=decoder, tokenizer=self._tokenizer, bias=bias)
+        return search.find_best_text(max_token_count=max_token_count)
+
+
+@cache
+def load_recognizer() -> Recognizer:
+    return Recognizer()
