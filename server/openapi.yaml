@@ -55,6 +55,29 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/balance:
+    get:
+      operationId: balance_retrieve
+      parameters:
+      - in: query
+        name: weekKey
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^2\d{3}-W\d{2}$
+      tags:
+      - balance
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeekBalance'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/calendar:
     get:
       operationId: calendar_retrieve
@@ -158,6 +181,144 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/entries:
+    get:
+      operationId: entries_list
+      description: Both partners' entries of one week, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: weekKey
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^2\d{3}-W\d{2}$
+      tags:
+      - entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEntryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: entries_create
+      description: Log an entry. The server fills the optional fields that are omitted.
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/entries/{id}:
+    patch:
+      operationId: entries_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEntryEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: entries_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/entry-repeats:
+    get:
+      operationId: entry_repeats_list
+      description: The tasks that the caller is most likely to log now.
+      tags:
+      - entry-repeats
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/entry-suggestions:
+    post:
+      operationId: entry_suggestions_create
+      description: One suggestion per title, in the same order.
+      tags:
+      - entry-suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TitlesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionList'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -350,6 +511,216 @@ components:
         timezone:
           type: string
           minLength: 1
+    Entry:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        title:
+          type:
+          - string
+          - 'null'
+          description: Null when hidden from the viewer.
+        isTitleHidden:
+          type: boolean
+        tagSource:
+          enum:
+          - auto
+          - user
+          type: string
+        source:
+          enum:
+          - voice
+          - text
+          - request
+          - pact
+          - todo
+          type: string
+        doneAt:
+          type: string
+          format: date-time
+        weekKey:
+          type: string
+        localDate:
+          type: string
+          format: date
+      required:
+      - area
+      - coupleId
+      - doneAt
+      - icon
+      - id
+      - isTitleHidden
+      - localDate
+      - minutes
+      - source
+      - tag
+      - tagSource
+      - title
+      - userId
+      - weekKey
+    EntryCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        isTitleHidden:
+          type: boolean
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        doneAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        source:
+          enum:
+          - voice
+          - text
+          - todo
+          type: string
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        tagSource:
+          enum:
+          - auto
+          - user
+          type: string
+      required:
+      - coupleId
+      - doneAt
+      - id
+      - source
+      - title
     Health:
       type: object
       properties:
@@ -403,6 +774,20 @@ components:
           maxItems: 500
       required:
       - itemIds
+    PaginatedEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+        next:
+          type:
+          - string
+          - 'null'
     Partner:
       type: object
       properties:
@@ -425,6 +810,40 @@ components:
         timezone:
           type: string
           minLength: 1
+    PatchedEntryEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        isTitleHidden:
+          type: boolean
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        doneAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
     PatchedProfileRequest:
       type: object
       properties:
@@ -485,6 +904,86 @@ components:
       required:
       - platform
       - token
+    Repeat:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        title:
+          type: string
+        isTitleHidden:
+          type: boolean
+      required:
+      - area
+      - icon
+      - isTitleHidden
+      - minutes
+      - tag
+      - title
+    RepeatList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Repeat'
+      required:
+      - results
     SignIn:
       type: object
       properties:
@@ -513,6 +1012,93 @@ components:
       required:
       - email
       - password
+    Suggestion:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+      required:
+      - area
+      - icon
+      - minutes
+      - tag
+    SuggestionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+      required:
+      - results
+    TitlesRequest:
+      type: object
+      properties:
+        titles:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 10
+          minItems: 1
+      required:
+      - titles
     UnreadItem:
       type: object
       properties:
@@ -629,6 +1215,43 @@ components:
       - quietStart
       - reminderTone
       - timezone
+    WeekBalance:
+      type: object
+      description: Every member, tag and area is present, with 0 where nothing was
+        logged.
+      properties:
+        weekKey:
+          type: string
+        minutesByUser:
+          type: object
+          additionalProperties:
+            type: integer
+        imbalanceFlag:
+          type: boolean
+        heavierUserId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        minutesByTag:
+          type: object
+          additionalProperties:
+            type: object
+            additionalProperties:
+              type: integer
+        minutesByArea:
+          type: object
+          additionalProperties:
+            type: object
+            additionalProperties:
+              type: integer
+      required:
+      - heavierUserId
+      - imbalanceFlag
+      - minutesByArea
+      - minutesByTag
+      - minutesByUser
+      - weekKey
     Error:
       type: object
       required:

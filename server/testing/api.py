@@ -20,6 +20,7 @@ class ApiClient(APIClient):
 
     def __init__(self, user=None):
         super().__init__()
+        self.user = user
         if user:
             self.token = start_session(user=user)
             self.credentials(HTTP_AUTHORIZATION=f"Bearer {self.token}")

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.balance import views
+
+urlpatterns = [path("balance", views.BalanceView.as_view())]

@@ -13,7 +13,7 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from evenkeel.core.weeks import get_week_monday
+from evenkeel.core.weeks import get_current_week_key, get_week_monday
 
 EARLIEST_CAPTURE_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 
@@ -67,3 +67,12 @@ class EditSerializer(Serializer):
     """The base of a PATCH body that `records.apply_edit` applies."""
 
     edited_at = CaptureTimeField(required=False)
+
+
+class WeekQuerySerializer(Serializer):
+    """`?weekKey=`, which defaults to the viewer's current week."""
+
+    week_key = WeekKeyField(required=False)
+
+    def validate(self, attrs: dict[str, str]) -> dict[str, str]:
+        return {"week_key": get_current_week_key(self.context["viewer"].calendar_zone), **attrs}

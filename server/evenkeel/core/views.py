@@ -27,19 +27,21 @@ class ApiView(APIView):
     def user(self) -> "User":
         return cast("User", self.request.user)
 
+    @property
+    def serializer_context(self) -> dict[str, Any]:
+        return {"request": self.request, "viewer": self.user}
+
     def read_body(self, serializer_class: SerializerClass) -> dict[str, Any]:
         """Return the validated body. Every field of a PATCH is optional."""
         is_partial = self.request.method == "PATCH"
-        return _validate_input(serializer_class(data=self.request.data, partial=is_partial))
+        return self._validate_input(serializer_class, self.request.data, is_partial=is_partial)
 
     def read_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
         parameters = underscoreize(self.request.query_params.dict())
-        return _validate_input(serializer_class(data=parameters))
+        return self._validate_input(serializer_class, parameters)
 
     def serialize(self, serializer_class: SerializerClass, value: Any, many: bool = False) -> Any:
-        """Return the JSON of `value`. The serializer finds the user in `context["viewer"]`."""
-        context = {"request": self.request, "viewer": self.user}
-        return serializer_class(value, many=many, context=context).data
+        return serializer_class(value, many=many, context=self.serializer_context).data
 
     def paginate(self, serializer_class: SerializerClass, records: QuerySet[Any]) -> Response:
         paginator = self.pagination_class()
@@ -49,14 +51,18 @@ class ApiView(APIView):
             raise NotFound(paginator.invalid_cursor_message) from error
         return paginator.get_paginated_response(self.serialize(serializer_class, page, many=True))
 
+    def _validate_input(
+        self, serializer_class: SerializerClass, data: Any, *, is_partial: bool = False
+    ) -> dict[str, Any]:
+        serializer = serializer_class(
+            data=data, partial=is_partial, context=self.serializer_context
+        )
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
+
 
 class PublicView(ApiView):
     """A route that needs no session and ignores the Authorization header."""
 
     authentication_classes = ()
     permission_classes = ()
-
-
-def _validate_input(serializer: BaseSerializer[Any]) -> dict[str, Any]:
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)

@@ -12,6 +12,7 @@ from evenkeel.core.events import publish_event
 from evenkeel.couples.invite_codes import generate_invite_code, parse_invite_code
 from evenkeel.couples.models import Couple
 from evenkeel.couples.selectors import get_active_couple, lock_active_couple
+from evenkeel.entries.membership import share_solo_entries
 
 INVITE_LIFETIME = timedelta(days=7)
 
@@ -60,6 +61,7 @@ def join_couple(*, user: User, code: str) -> Couple:
     couple.invite_code = couple.invite_expires_at = None
     couple.save()
     couple.current_members.add(user)
+    share_solo_entries(couple=couple)
     _publish_couple_change(couple)
     return couple
 

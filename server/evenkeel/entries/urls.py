@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.entries import views
+
+urlpatterns = [
+    path("entries", views.EntriesView.as_view()),
+    path("entries/<uuid:pk>", views.EntryView.as_view()),
+    path("entry-suggestions", views.SuggestionsView.as_view()),
+    path("entry-repeats", views.RepeatsView.as_view()),
+]

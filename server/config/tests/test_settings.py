@@ -1,0 +1,61 @@
+import logging
+import os
+import secrets
+import subprocess
+import sys
+
+import pytest
+from cryptography.fernet import Fernet
+
+from config.base_settings import BASE_DIR
+from config.environment import read_ai_endpoints
+from config.log_format import RedactingFormatter
+
+# The deployment check connects to none of these addresses.
+PRODUCTION_ENVIRONMENT = {
+    "DJANGO_SETTINGS_MODULE": "config.settings",
+    "SECRET_KEY": secrets.token_urlsafe(50),
+    "ENCRYPTION_KEYS": Fernet.generate_key().decode(),
+    "DIGEST_KEY": secrets.token_urlsafe(32),
+    "ALLOWED_HOSTS": "evenkeel.invalid",
+    "DATABASE_URL": "postgres://database.invalid/evenkeel",
+    "REDIS_URL": "redis://redis.invalid",
+    "MEDIA_STORAGE_OPTIONS": '{"location": "media"}',
+    "EMAIL_HOST": "smtp.invalid",
+    "DEFAULT_FROM_EMAIL": "hello@evenkeel.invalid",
+}
+
+
+def run_deployment_check(**overrides):
+    return subprocess.run(
+        [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],
+        cwd=BASE_DIR,
+        env=os.environ | PRODUCTION_ENVIRONMENT | overrides,
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_production_settings_pass_the_deployment_check():
+    result = run_deployment_check()
+    assert result.returncode == 0, result.stderr
+
+
+@pytest.mark.parametrize("name", ["SECRET_KEY", "ENCRYPTION_KEYS", "DIGEST_KEY"])
+def test_server_refuses_to_start_without_a_secret(name):
+    result = run_deployment_check(**{name: ""})
+    assert result.returncode != 0
+    assert name in result.stderr
+
+
+def test_only_configured_ai_endpoints_are_present(monkeypatch):
+    monkeypatch.setenv("AI_STORY_TEXT_URL", "http://model.invalid/v1")
+    monkeypatch.setenv("AI_STORY_TEXT_MODEL", "writer")
+    expected = {"url": "http://model.invalid/v1", "model": "writer", "api_key": ""}
+    assert read_ai_endpoints() == {"story_text": expected}
+
+
+def test_logged_exception_omits_its_message():
+    error = ValueError("private marker")
+    record = logging.makeLogRecord({"msg": "Failed", "exc_info": (ValueError, error, None)})
+    assert RedactingFormatter().format(record) == "Failed\nValueError"

@@ -1,0 +1,40 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from dev.demo.build import DEMO_PASSWORD, DEMO_TIMEZONE, build_demo_couple
+from testing.api import ApiClient
+
+
+@pytest.mark.parametrize("hour", [0, 23])
+@pytest.mark.parametrize("day", range(11, 18))
+def test_alex_carries_about_62_percent_on_any_weekday(db, time_machine, day, hour):
+    time_machine.move_to(
+        datetime(2027, 1, day, hour, 5, tzinfo=ZoneInfo(DEMO_TIMEZONE)).timestamp()
+    )
+    alex = build_demo_couple().alex
+    balance = ApiClient(alex).get("/balance").json()
+    minutes = balance["minutesByUser"]
+    assert minutes[str(alex.id)] / sum(minutes.values()) == pytest.approx(0.62, abs=0.02)
+    assert balance["imbalanceFlag"]
+
+
+def test_demo_login_works(anonymous_client):
+    build_demo_couple()
+    body = {"email": "sam@example.com", "password": DEMO_PASSWORD}
+    user = anonymous_client.post("/auth/login", body).json()["user"]
+    assert user["partner"]["displayName"] == "Alex"
+
+
+@pytest.mark.urls("dev.urls")
+def test_each_request_builds_a_separate_couple(db, client):
+    first, second = (
+        client.post("/api/v1/dev/demo-couples", {}, "application/json").json() for _ in range(2)
+    )
+    assert first["alex"]["user"]["coupleId"] == first["sam"]["user"]["coupleId"]
+    assert first["alex"]["user"]["coupleId"] != second["alex"]["user"]["coupleId"]
+
+
+def test_production_has_no_demo_route(anonymous_client):
+    assert anonymous_client.post("/dev/demo-couples").status_code == 404

@@ -1,0 +1,46 @@
+import asyncio
+from unittest.mock import AsyncMock
+
+import pytest
+from channels.layers import InMemoryChannelLayer
+
+from testing.api import get_error
+
+
+def test_health_needs_no_session(anonymous_client):
+    assert anonymous_client.get("/health").json() == {"status": "ok"}
+
+
+def test_unknown_route_has_the_error_shape(anonymous_client):
+    assert get_error(anonymous_client.get("/nothing")) == (404, "not_found")
+
+
+def test_accept_header_is_ignored(owner_client):
+    assert owner_client.get("/me", headers={"Accept": "image/*"}).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_code"),
+    [
+        pytest.param("{", "parse_error", id="malformed"),
+        pytest.param("[]", "invalid", id="not an object"),
+        pytest.param("[" * 5000 + "]" * 5000, "parse_error", id="deeply nested"),
+        pytest.param(" " * 70_000, "body_too_large", id="oversized"),
+        pytest.param('{"city": "\\ud800"}', "surrogate_characters_not_allowed", id="surrogate"),
+        pytest.param('{"budget": "\\ud800"}', "invalid_choice", id="surrogate quoted in the error"),
+    ],
+)
+def test_bad_body_is_refused(owner_client, body, expected_code):
+    response = owner_client.patch("/me", body, content_type="application/json")
+    assert get_error(response) == (400, expected_code)
+
+
+async def wait_forever(*args):
+    await asyncio.Event().wait()
+
+
+@pytest.mark.parametrize("group_send", [AsyncMock(side_effect=ConnectionError), wait_forever])
+def test_write_succeeds_when_publishing_fails(owner_client, monkeypatch, caplog, group_send):
+    monkeypatch.setattr(InMemoryChannelLayer, "group_send", group_send)
+    assert owner_client.patch("/me", {"city": "Oslo"}).status_code == 200
+    assert "Publishing record.changed failed" in caplog.text

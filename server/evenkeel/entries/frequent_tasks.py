@@ -1,0 +1,96 @@
+"""The tasks that a user repeats, from a bounded number of their latest entries."""
+
+from collections import defaultdict
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from statistics import mode
+from typing import NamedTuple
+from uuid import UUID
+
+from django.db.models import Q
+
+from evenkeel.couples.models import Couple
+from evenkeel.entries.models import Entry
+
+RECENT_ENTRY_COUNT = 150
+USUAL_MINUTES_SAMPLE_SIZE = 5
+
+
+@dataclass(frozen=True)
+class FrequentTask:
+    title: str
+    minutes: int
+    area: str
+    tag: str
+    icon: str
+    is_title_hidden: bool = False
+    entry_count: int = 0
+
+
+class EntryRow(NamedTuple):
+    """What ranking needs of an entry. It omits the title, which is costly to decrypt."""
+
+    id: UUID
+    title_digest: str
+    minutes: int
+    has_edited_minutes: bool
+    done_at: datetime
+    classified_at: datetime
+
+
+def list_frequent_tasks(
+    *,
+    user_id: UUID,
+    limit: int,
+    couple: Couple | None = None,
+    weigh_entry: Callable[[datetime], float] = lambda done_at: 1,
+) -> list[FrequentTask]:
+    """Return the user's tasks by descending total weight, which by default is their count.
+
+    Hidden titles are included. Pass `couple` to use only the entries shared with that couple.
+    """
+    groups = _group_recent_entries(user_id, couple)
+    groups.sort(key=lambda rows: sum(weigh_entry(row.done_at) for row in rows), reverse=True)
+    top_groups = groups[:limit]
+    latest_entries = Entry.objects.in_bulk([rows[0].id for rows in top_groups])
+    return [
+        _build_task(entry, rows) for rows in top_groups if (entry := latest_entries.get(rows[0].id))
+    ]
+
+
+def _group_recent_entries(user_id: UUID, couple: Couple | None) -> list[list[EntryRow]]:
+    """Return one list per task, with its most recently classified entry first."""
+    entries = Entry.objects.filter(user_id=user_id).order_by("-week_key", "-done_at")
+    if couple:
+        entries = entries.filter(couple=couple)
+    annotated_entries = entries.annotate(has_edited_minutes=Q(field_edit_times__has_key="minutes"))
+    rows = map(
+        EntryRow._make, annotated_entries.values_list(*EntryRow._fields)[:RECENT_ENTRY_COUNT]
+    )
+    rows_by_digest = defaultdict(list)
+    for row in sorted(rows, key=lambda row: row.classified_at, reverse=True):
+        rows_by_digest[row.title_digest].append(row)
+    return list(rows_by_digest.values())
+
+
+def _build_task(latest_entry: Entry, rows: list[EntryRow]) -> FrequentTask:
+    return FrequentTask(
+        title=latest_entry.title,
+        minutes=_find_usual_minutes(rows),
+        area=latest_entry.area,
+        tag=latest_entry.tag,
+        icon=latest_entry.icon,
+        is_title_hidden=latest_entry.is_title_hidden,
+        entry_count=len(rows),
+    )
+
+
+def _find_usual_minutes(rows: list[EntryRow]) -> int:
+    """Return the most common recent duration since the user last corrected it; ties go newest."""
+    durations = []
+    for row in rows[:USUAL_MINUTES_SAMPLE_SIZE]:
+        durations.append(row.minutes)
+        if row.has_edited_minutes:
+            break
+    return mode(durations)
