@@ -1,7 +1,6 @@
 """How the person or animal that a task is for changes its area and tag."""
 
 from collections.abc import Sequence
-from itertools import takewhile
 
 from evenkeel.ai.tagging.lexicon import Term
 from evenkeel.ai.tagging.vocabulary import Area, Tag
@@ -12,9 +11,7 @@ _CARE_CLASSES = frozenset({"pet", "pet_item", "relative", "illness"})
 
 def apply_beneficiary(*, area: Area, tag: Tag, terms: Sequence[Term]) -> tuple[Area, Tag]:
     """Return parenting for a task for a child, and the care tag for any dependent or relative."""
-    # In "mopped while the baby slept", the task is not for the baby.
-    main_clause = takewhile(lambda term: term.stem != "while", terms)
-    word_classes = {word_class for term in main_clause for word_class in term.word_classes}
+    word_classes = {word_class for term in terms for word_class in term.word_classes}
     if word_classes & _CHILD_CLASSES:
         return Area.PARENTING, Tag.PRESENCE if tag is Tag.PRESENCE else Tag.CARE
     if word_classes & _CARE_CLASSES and tag is Tag.RHYTHM and area is not Area.OTHER:

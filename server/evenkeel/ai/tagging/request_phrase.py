@@ -21,13 +21,18 @@ _QUANTITY = re.compile(r"\d+|one|two|three|four|five")
 _PARTICLES = frozenset({"up", "out", "off", "down", "away"})
 _PREPOSITIONS = frozenset({"for", "with", "at", "in", "to", "from", "of", "on", "after", "before"})
 # After a base-form verb, these make a noun compound: "water bill", "book club".
-_COMPOUND_HEADS = frozenset({"bill", "club", "run", "time", "date", "care", "list", "pickup"})
+_COMPOUND_HEADS = frozenset(
+    {"bill", "club", "run", "time", "date", "list", "pickup", "office", "sale", "change"}
+    | {"practice", "training", "lesson", "lessons", "call", "calls", "cleaning", "keeping"}
+)
 # A household has one of each of these, so shorthand such as "empty dishwasher" implies "the".
 _DEFINITE_CLASSES = frozenset(
     {"room", "fixture", "furniture", "appliance", "tableware", "waste"}
     | {"outdoors", "vehicle", "pet", "pet_item", "child", "professional"}
 )
+_PURCHASE_VERBS = frozenset({"buy", "purchase", "order"})
 _NOUNS_BY_TEMPLATE = {
+    "go to {}": "store supermarket market bank library pharmacy chemist office",
     "do {}": "dishes laundry groceries shop run walk pickup dropoff drop load wash clean cleanup "
     "prep paperwork admin housework chores taxes budget errands routine change feed time bedtime "
     "bathtime work research tidy",
@@ -77,7 +82,9 @@ def _get_first_term_classes(words: list[str]) -> set[str]:
 
 def _restore_case(words: list[str]) -> list[str]:
     """Lower the capitals that come from sentence case, title case or caps lock."""
-    is_all_capitalized = all(not word[0].islower() for word in words if len(word) > 3)
+    # Two capitalized words are more often a verb and a name, as in "Called Rose".
+    is_title_case = len(words) > 2 and not any(word[0].islower() for word in words)
+    is_all_capitalized = is_title_case or " ".join(words).isupper()
     return [
         word.lower() if (index == 0 or is_all_capitalized) and _is_common_word(word) else word
         for index, word in enumerate(words)
@@ -98,14 +105,14 @@ def _find_verb_index(words: list[str]) -> int | None:
     base_form = find_base_form(first_word)
     if base_form is None:
         # A modifier can precede the verb, as in "deep cleaned the oven".
-        return 1 if len(words) > 2 and is_past_form(second_word) else None
+        has_object = len(words) > 2 and (is_past_form(second_word) or words[2] in _DETERMINERS)
+        return 1 if has_object and find_base_form(second_word) else None
     if is_past_form(first_word):
         return 0
-    if base_form == first_word:
-        return None if second_word in _COMPOUND_HEADS or words == ["rent"] else 0
+    is_compound = second_word in _COMPOUND_HEADS and _PREPOSITIONS.issuperset(words[2:3])
     # A gerund without an object is a noun, as in "ironing" and "washing up".
-    has_object = bool(set(words[1:]) - _PARTICLES - _COMPOUND_HEADS)
-    return 0 if has_object else None
+    is_bare_gerund = base_form != first_word and _PARTICLES.issuperset(words[1:])
+    return None if is_compound or is_bare_gerund or words == ["rent"] else 0
 
 
 def _build_from_verb_phrase(words: list[str], verb_index: int) -> str:
@@ -121,7 +128,8 @@ def _build_from_verb_phrase(words: list[str], verb_index: int) -> str:
     if _PARTICLES.intersection(result[object_index : object_index + 1]):
         object_index += 1
     object_words = result[object_index:]
-    if _get_first_term_classes(object_words) & _DEFINITE_CLASSES and object_words[0].islower():
+    is_definite = bool(_get_first_term_classes(object_words) & _DEFINITE_CLASSES)
+    if is_definite and object_words[0].islower() and result[verb_index] not in _PURCHASE_VERBS:
         result.insert(object_index, "the")
     return " ".join(result)
 
