@@ -392,6 +392,29 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/transcriptions:
+    post:
+      operationId: transcriptions_create
+      description: Transcribe a recording, which is not stored.
+      tags:
+      - transcriptions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RecordingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transcription'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/unread-items:
     get:
       operationId: unread_items_list
@@ -904,6 +927,20 @@ components:
       required:
       - platform
       - token
+    RecordingRequest:
+      type: object
+      properties:
+        audio:
+          type: string
+          format: binary
+        purpose:
+          enum:
+          - entry
+          - answer
+          type: string
+          default: entry
+      required:
+      - audio
     Repeat:
       type: object
       properties:
@@ -1099,6 +1136,14 @@ components:
           minItems: 1
       required:
       - titles
+    Transcription:
+      type: object
+      properties:
+        text:
+          type: string
+          description: Empty when the recording has no speech.
+      required:
+      - text
     UnreadItem:
       type: object
       properties:

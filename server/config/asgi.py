@@ -5,7 +5,10 @@ from django.core.asgi import get_asgi_application
 
 http_application = get_asgi_application()
 
-# These modules import models, so Django must be set up first.
+# These imports need Django to be set up.
 from evenkeel.accounts.consumers import websocket_application  # noqa: E402
+from evenkeel.ai.engines import load_engines  # noqa: E402
+
+load_engines()
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -14,6 +14,7 @@ EVENKEEL_APPS = [
     "evenkeel.push",
     "evenkeel.unread_items",
     "evenkeel.entries",
+    "evenkeel.transcriptions",
     "evenkeel.balance",
     "evenkeel.help_requests",
     "evenkeel.feelings",
