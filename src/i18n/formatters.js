@@ -1,0 +1,64 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
+import { translate } from './index';
+
+const RELATIVE_DAY_KEYS = { '-1': 'days.yesterday', 0: 'days.today', 1: 'days.tomorrow' };
+const MONTH_AND_DAY = { month: 'short', day: 'numeric' };
+
+/** 80 → "1 h 20 min". */
+export function formatMinuteCount(minuteCount) {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return translate('duration.minutes', { minutes });
+  if (minutes === 0) return translate('duration.hours', { hours });
+  return translate('duration.hoursAndMinutes', { hours, minutes });
+}
+
+/** 67 → "1:07". */
+export function formatSecondCount(secondCount) {
+  const seconds = String(Math.floor(secondCount % 60)).padStart(2, '0');
+  return `${Math.floor(secondCount / 60)}:${seconds}`;
+}
+
+/** The time of `instant` in the device's zone and locale, such as "7:30 PM". */
+export function formatClockTime(instant) {
+  return new Date(instant).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** "Today", "Yesterday", "Tomorrow" or "Tue, Jan 5". Both parameters are YYYY-MM-DD. */
+export function formatDayName(date, todayDate) {
+  return formatDayOfInstant(parseISO(date), parseISO(todayDate));
+}
+
+/** Like `formatDayName`, for the day of `instant` in the device's zone. */
+export function formatDayOfInstant(instant, now = new Date()) {
+  const date = new Date(instant);
+  const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, now)];
+  if (relativeDayKey) return translate(relativeDayKey);
+  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(undefined, { weekday: 'short', ...MONTH_AND_DAY, year });
+}
+
+/** "Just now", "12 min ago", "3 h ago", then the day. */
+export function formatTimeAgo(instant, now = new Date()) {
+  const minutes = differenceInMinutes(now, instant);
+  if (minutes < 1) return translate('timeAgo.now');
+  if (minutes < 60) return translate('timeAgo.minutes', { minutes });
+  if (minutes < 24 * 60) return translate('timeAgo.hours', { hours: Math.floor(minutes / 60) });
+  return formatDayOfInstant(instant, now);
+}
+
+/** "Jan 4–10" or "Dec 28 – Jan 3". Both fields are YYYY-MM-DD. */
+export function formatDayRange({ firstDate, lastDate }) {
+  const [first, last] = [parseISO(firstDate), parseISO(lastDate)];
+  const formatter = new Intl.DateTimeFormat(undefined, MONTH_AND_DAY);
+  if (first.getMonth() !== last.getMonth()) {
+    return `${formatter.format(first)} – ${formatter.format(last)}`;
+  }
+  // Hermes has no DateTimeFormat.formatRange.
+  return formatter
+    .formatToParts(last)
+    .map(({ type, value }) => (type === 'day' ? `${first.getDate()}–${value}` : value))
+    .join('');
+}

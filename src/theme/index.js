@@ -1,0 +1,3 @@
+export { illustrationColors } from './colors';
+export * from './tokens';
+export { useAppTheme } from './useAppTheme';

@@ -1,0 +1,40 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { darkColors, lightColors } from './colors';
+import { fontFamilies, textVariants } from './tokens';
+
+function buildPaperTheme({ baseTheme, colors, shadows }) {
+  return {
+    ...baseTheme,
+    shadows,
+    fonts: { ...configureFonts({ config: { fontFamily: fontFamilies.sans } }), ...textVariants },
+    colors: {
+      ...baseTheme.colors,
+      ...colors,
+      onBackground: colors.text,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.secondaryText,
+      inverseOnSurface: colors.inverseText,
+      outline: colors.strongBorder,
+      outlineVariant: colors.border,
+    },
+  };
+}
+
+export const themesByColorScheme = {
+  light: buildPaperTheme({
+    baseTheme: MD3LightTheme,
+    colors: lightColors,
+    shadows: {
+      card: '0 4px 18px rgba(109, 63, 224, 0.08)',
+      floating: '0 8px 28px rgba(52, 30, 110, 0.16)',
+    },
+  }),
+  dark: buildPaperTheme({
+    baseTheme: MD3DarkTheme,
+    colors: darkColors,
+    shadows: {
+      card: '0 4px 18px rgba(0, 0, 0, 0.18)',
+      floating: '0 8px 28px rgba(0, 0, 0, 0.45)',
+    },
+  }),
+};
