@@ -1,0 +1,55 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const STALE_TIME_MS = 60_000;
+const MAX_QUERY_RETRY_COUNT = 2;
+const REFRESH_DEBOUNCE_MS = 30;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Lists stay readable offline. The persister bounds the cache's size at each launch.
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          Boolean(error.isRetryable) && failureCount < MAX_QUERY_RETRY_COUNT,
+      },
+      // Without a network a mutation fails at once. Writes that can wait use the write queue.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+function buildResourceFilter(resource) {
+  return { predicate: (query) => Boolean(query.meta?.resources?.includes(resource)) };
+}
+
+/** Refetches the queries that match `filter`, discarding responses that are already in flight. */
+async function refreshQueries(queryClient, filter) {
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
+}
+
+export function refreshResource(queryClient, resource) {
+  return refreshQueries(queryClient, buildResourceFilter(resource));
+}
+
+export function refreshAllResources(queryClient) {
+  return refreshQueries(queryClient, { predicate: (query) => Boolean(query.meta?.resources) });
+}
+
+/**
+ * Returns a debounced `refreshResource`, so that a write's response and its event cause one
+ * refetch. Responses in flight are discarded at once, because they may predate the write.
+ */
+export function createRefreshScheduler(queryClient) {
+  const timersByResource = new Map();
+  return function scheduleRefresh(resource) {
+    queryClient.cancelQueries(buildResourceFilter(resource));
+    clearTimeout(timersByResource.get(resource));
+    timersByResource.set(
+      resource,
+      setTimeout(() => refreshResource(queryClient, resource), REFRESH_DEBOUNCE_MS),
+    );
+  };
+}

@@ -1,0 +1,52 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useScreen } from '../components/ScreenContext';
+import { useApiClient } from './ApiClientContext';
+
+export function buildQueryKey(url, params = {}) {
+  return [url, params];
+}
+
+function useSharedQueryOptions({ url, params, dependsOn = [] }) {
+  const { isFocused } = useScreen();
+  return {
+    queryKey: buildQueryKey(url, params),
+    meta: { resources: [url.split('/')[1], ...dependsOn] },
+    subscribed: isFocused,
+  };
+}
+
+/**
+ * Reads `url` and validates the response with `schema`. The query refetches when its own resource
+ * (the first segment of `url`) or a resource in `dependsOn` changes. Other options go to useQuery.
+ */
+export function useApiQuery({ url, params, schema, dependsOn, ...queryOptions }) {
+  const { sendRequest } = useApiClient();
+  return useQuery({
+    ...useSharedQueryOptions({ url, params, dependsOn }),
+    queryFn: ({ signal }) => sendRequest({ url, params, schema, signal }),
+    ...queryOptions,
+  });
+}
+
+function flattenPages({ pages }) {
+  return pages.flatMap((page) => page.results);
+}
+
+/** Like `useApiQuery`, for a cursor-paginated list. `data` holds the records of every page read. */
+export function usePaginatedQuery({ url, params, schema, dependsOn, ...queryOptions }) {
+  const { sendRequest } = useApiClient();
+  return useInfiniteQuery({
+    ...useSharedQueryOptions({ url, params, dependsOn }),
+    queryFn: ({ signal, pageParam }) =>
+      sendRequest({ url, params: { ...params, cursor: pageParam }, schema, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: flattenPages,
+    ...queryOptions,
+  });
+}
+
+/** Requests the next page of a paginated `query` unless it is fetching or complete. */
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+}

@@ -1,0 +1,2 @@
+export { useSchemaForm } from './useSchemaForm';
+export { trimValues, validateValues } from './validateValues';

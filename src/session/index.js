@@ -1,0 +1,2 @@
+export { useCurrentUser, useSession } from './SessionContext';
+export { useCurrentUserMutation, useUpdateCurrentUser } from './useCurrentUserMutation';
