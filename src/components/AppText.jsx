@@ -1,0 +1,23 @@
+import { Text } from 'react-native-paper';
+import { textVariants, useAppTheme } from '../theme';
+
+// Headings are already large, so they follow the system text size less than body text.
+const MAX_FONT_SCALES = { display: 1.3, headline: 1.4, title: 1.6 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** `variant` is a key of `textVariants` and `color` a key of the theme's colors. */
+export function AppText({ variant = 'body', color = 'text', align, style, ...props }) {
+  const { colors } = useAppTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[
+        textVariants[variant],
+        { color: colors[color] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useAppTheme } from '../theme';
+import { GlowBackground } from './GlowBackground';
+import { useScreen } from './ScreenContext';
+import { ScrollContent, ScrollInsetContext } from './ScrollContent';
+import { TopBar } from './TopBar';
+import { useBottomInset } from './useBottomInset';
+
+/**
+ * A screen's frame: safe areas, top bar, content and a `footer` that stays above the keyboard.
+ * With `isScrollable={false}` the children scroll themselves, in a ScrollContent or RecordList.
+ */
+export function ScreenLayout({
+  title,
+  action,
+  onBack,
+  footer,
+  glowColor,
+  hasGlow = Boolean(glowColor),
+  isScrollable = true,
+  children,
+}) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset(useScreen());
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      {hasGlow && <GlowBackground color={glowColor} />}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        <TopBar title={title} action={action} onBack={onBack} />
+        <ScrollInsetContext value={footer ? spacing.md : bottomInset}>
+          <View style={styles.fill}>
+            {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
+          </View>
+        </ScrollInsetContext>
+        {Boolean(footer) && (
+          <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

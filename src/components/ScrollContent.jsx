@@ -1,0 +1,43 @@
+import { createContext, use } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+
+/** The bottom padding that a screen's scrolling content needs. */
+export const ScrollInsetContext = createContext(0);
+
+/** A scrolling column with the screen's gutter and spacing. */
+export function ScrollContent(props) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.content, { paddingBottom: use(ScrollInsetContext) }]}
+      {...props}
+    />
+  );
+}
+
+/** A row that scrolls sideways across the screen's gutter. */
+export function HorizontalScroll({ style, contentContainerStyle, ...props }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.row, style]}
+      contentContainerStyle={[styles.rowContent, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

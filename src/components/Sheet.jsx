@@ -1,0 +1,116 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Modal, Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motion, radii, spacing, useAppTheme } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useScreen } from './ScreenContext';
+import { useBottomInset } from './useBottomInset';
+
+const CLOSED_OFFSET = 320;
+const CLOSE_DRAG_DISTANCE = 90;
+
+function SheetPanel({ isOpen, title, onClose, children }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const paddingBottom = useBottomInset();
+  const offset = useSharedValue(CLOSED_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(isOpen ? 0 : CLOSED_OFFSET, { duration: motion.enterDurationMs }));
+  }, [offset, isOpen]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.sm)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) =>
+      translationY > CLOSE_DRAG_DISTANCE ? onClose() : offset.set(withTiming(0)),
+    );
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      style={[styles.panel, { backgroundColor: colors.background }, offsetStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={[styles.handle, { backgroundColor: colors.border }]} />
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton variant="plain" icon={X} label={t('actions.close')} onPress={onClose} />
+          </View>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/**
+ * A bottom sheet. Its children are mounted only while it is open. Keep the state of a text input
+ * inside a child component: updates from outside reach a portal late and move the cursor.
+ */
+export function Sheet(props) {
+  const { t } = useTranslation();
+  const { isFocused } = useScreen();
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <Modal
+        visible={props.isOpen && isFocused}
+        onDismiss={props.onClose}
+        overlayAccessibilityLabel={t('actions.dismissSheet')}
+        style={styles.modal}
+        contentContainerStyle={styles.modalContent}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={props.onClose}
+            style={[styles.fill, { minHeight: insets.top + spacing.md }]}
+          />
+          <SheetPanel {...props} />
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  modal: { marginTop: 0, marginBottom: 0, overflow: 'hidden' },
+  modalContent: { flex: 1, shadowOpacity: 0, elevation: 0 },
+  panel: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: spacing.md,
+    borderRadius: radii.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Menu from 'lucide-react-native/icons/menu';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useScreen } from './ScreenContext';
+
+function NavigationButton({ onBack }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { presentation } = useScreen();
+  const goBack = onBack ?? navigation.goBack;
+
+  if (presentation === 'tab') {
+    const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
+    return <IconButton icon={Menu} label={t('actions.openMenu')} onPress={openDrawer} />;
+  }
+  if (presentation === 'form') {
+    return <IconButton icon={X} label={t('actions.close')} onPress={goBack} />;
+  }
+  if (presentation === 'root' && !onBack) return null;
+  return <IconButton icon={ChevronLeft} label={t('actions.back')} onPress={goBack} />;
+}
+
+/** `title` is text, which is centered, or an element. */
+export function TopBar({ title, action, onBack }) {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <NavigationButton onBack={onBack} />
+      </View>
+      <View style={styles.title}>
+        {typeof title === 'string' ? (
+          <AppText role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
+      </View>
+      <View style={[styles.side, styles.action]}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.gutter,
+    zIndex: 1,
+  },
+  side: { minWidth: 44 },
+  title: { flex: 1 },
+  action: { alignItems: 'flex-end' },
+});
