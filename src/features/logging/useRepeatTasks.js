@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api';
+import { EntryRepeatsListResponse } from '../../api/generated/schemas';
+import { useScreen } from '../../components';
+import { useIsForeground } from '../../offline';
+
+const CHIP_COUNT = 8;
+
+export function rankRepeatTasks(tasks, now) {
+  const getScore = (task) => task.scoresByUtcHour?.[now.getUTCHours()] ?? 0;
+  return [...tasks]
+    .sort((first, second) => getScore(second) - getScore(first))
+    .slice(0, CHIP_COUNT);
+}
+
+/** The one-tap tasks. They are ranked each time the screen is shown, never under a finger. */
+export function useRepeatTasks() {
+  const { t } = useTranslation('logging');
+  const { isFocused } = useScreen();
+  const isVisible = useIsForeground() && isFocused;
+  const { data, isLoading } = useApiQuery({
+    url: '/entry-repeats',
+    schema: EntryRepeatsListResponse,
+    // Refetching while hidden has the next ranking ready before the chips are seen again.
+    subscribed: true,
+    enabled: ({ state }) => !isVisible || !state.data || state.isInvalidated,
+    staleTime: 0,
+  });
+  const [shownTasks, setShownTasks] = useState(null);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  if (wasVisible !== isVisible) setWasVisible(isVisible);
+  if (data && (!shownTasks || (isVisible && !wasVisible))) {
+    setShownTasks(rankRepeatTasks(data.results, new Date()));
+  }
+
+  if (shownTasks) return shownTasks;
+  if (isLoading) return [];
+  return t('offlineStarters', { returnObjects: true }).map((title) => ({ title }));
+}
