@@ -1,0 +1,2 @@
+export const AppLockGuard = ({ children }) => children;
+export const AppLockSetting = () => null;

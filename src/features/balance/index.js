@@ -1,0 +1,3 @@
+export const balanceRoutes = [];
+export const BalanceChip = () => null;
+export const BalanceChipSetting = () => null;

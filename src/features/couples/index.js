@@ -1,0 +1,2 @@
+export const coupleRoutes = [];
+export const InviteLinkListener = () => null;

@@ -1,0 +1,3 @@
+export const feelingRoutes = [];
+export const FeelingsTab = () => null;
+export const FeelingUnreadCard = () => null;

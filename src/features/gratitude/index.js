@@ -1,0 +1,2 @@
+export const gratitudeRoutes = [];
+export const GratitudeTab = () => null;

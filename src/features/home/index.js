@@ -1,0 +1,3 @@
+import { HomeScreen } from './screens/HomeScreen';
+
+export const homeRoutes = [{ name: 'Home', component: HomeScreen, presentation: 'tab', path: '' }];

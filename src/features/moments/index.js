@@ -1,0 +1,2 @@
+export const momentRoutes = [];
+export const MomentsTab = () => null;

@@ -1,0 +1,5 @@
+export const pactRoutes = [];
+export const PactsTab = () => null;
+export const PactUnreadCard = () => null;
+export const PactOccurrenceRow = () => null;
+export const useTodayOccurrences = () => [];

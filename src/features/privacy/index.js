@@ -1,0 +1,2 @@
+export const privacyRoutes = [];
+export const PrivacySettings = () => null;

@@ -1,0 +1,2 @@
+export const reminderRoutes = [];
+export const NotificationSync = () => null;

@@ -1,0 +1,2 @@
+export const surpriseCardRoutes = [];
+export const SurpriseCardsTab = () => null;

@@ -1,0 +1,3 @@
+export const thankYouRoutes = [];
+export const ThankYouSheet = () => null;
+export const ThankEntryButton = () => null;

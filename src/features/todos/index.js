@@ -1,0 +1,5 @@
+export const todoRoutes = [];
+export const TodosTab = () => null;
+export const DueTodoRow = () => null;
+export const useTodosDueToday = () => [];
+export const useAddTodo = () => () => null;

@@ -1,0 +1,43 @@
+import { useEffect, useMemo } from 'react';
+import { useApiMutation, useApiQuery } from '../../api';
+import { UnreadItemsListResponse } from '../../api/generated/schemas';
+import { useScreen } from '../../components';
+import { useIsForeground, useIsOnline } from '../../offline';
+import { UNREAD_KINDS } from './kinds';
+
+const NO_ITEMS = [];
+
+/** What awaits the viewer, most important first: `[{ id, kind, itemId, createdAt }]`. */
+export function useUnreadItems() {
+  const { data } = useApiQuery({ url: '/unread-items', schema: UnreadItemsListResponse });
+  return data?.results ?? NO_ITEMS;
+}
+
+/** The set of route names and tab keys that hold an unread item. */
+export function useUnreadDestinations() {
+  const items = useUnreadItems();
+  return useMemo(
+    () => new Set(items.flatMap((item) => UNREAD_KINDS[item.kind].destinations)),
+    [items],
+  );
+}
+
+/** While the screen is visible, marks the record `itemId`, or every item of `kinds`, as seen. */
+export function useMarkSeen({ itemId, kinds = [] }) {
+  const { isFocused } = useScreen();
+  const isForeground = useIsForeground();
+  const canMark = useIsOnline() && isForeground && isFocused;
+  const joinedItemIds = useUnreadItems()
+    .filter((item) => item.itemId === itemId || kinds.includes(item.kind))
+    .map((item) => item.itemId)
+    .join();
+  const { mutate: markSeen } = useApiMutation({
+    buildRequest: (data) => ({ method: 'post', url: '/unread-items/mark-seen', data }),
+    changes: ['unread-items'],
+    showsErrors: false,
+  });
+
+  useEffect(() => {
+    if (canMark && joinedItemIds) markSeen({ itemIds: joinedItemIds.split(',') });
+  }, [canMark, joinedItemIds, markSeen]);
+}

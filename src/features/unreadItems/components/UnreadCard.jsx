@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useClockValue } from '../../../calendar';
+import { Card, ListRow } from '../../../components';
+import { formatTimeAgo } from '../../../i18n/formatters';
+import { useCurrentUser } from '../../../session';
+import { radii, useAppTheme } from '../../../theme';
+import { getUnreadItemRoute, UNREAD_KINDS } from '../kinds';
+
+/** Opens an unread `item`. `leading`, `title` and `detail` replace its kind's general wording. */
+export function UnreadCard({ item, leading, title, detail }) {
+  const { t } = useTranslation('unreadItems');
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const { partner } = useCurrentUser();
+  const timeAgo = useClockValue((time) => formatTimeAgo(item.createdAt, new Date(time)));
+  const { name, params } = getUnreadItemRoute(item);
+  const Icon = UNREAD_KINDS[item.kind].icon;
+
+  return (
+    <Card tone="partner" isList onPress={() => navigation.navigate(name, params)}>
+      <ListRow
+        leading={
+          leading ?? (
+            <View style={[styles.icon, { backgroundColor: colors.surface }]}>
+              <Icon size={20} color={colors.partner} />
+            </View>
+          )
+        }
+        title={title ?? t(item.kind, { name: partner?.displayName })}
+        subtitle={detail ? `${detail} · ${timeAgo}` : timeAgo}
+        hasChevron
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { padding: 10, borderRadius: radii.tile },
+});
