@@ -35,7 +35,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['build', 'server', '**/.expo', 'src/api/generated'] },
+  { ignores: ['**/build', 'server', '**/.expo', 'src/api/generated'] },
   expoConfig,
   {
     rules: {

@@ -1,0 +1,32 @@
+import { haptics } from '../src/device/haptics';
+import { microphone } from '../src/device/microphone';
+import { network } from '../src/device/network';
+import { audioPlayer } from './standIns/audioPlayer';
+import { biometrics } from './standIns/biometrics';
+import { dateTimePicker } from './standIns/dateTimePicker';
+import { files } from './standIns/files';
+import { imagePicker } from './standIns/imagePicker';
+import { motionSensor } from './standIns/motionSensor';
+import { notifications } from './standIns/notifications';
+import { platformSignIn } from './standIns/platformSignIn';
+import { secureStorage } from './standIns/secureStorage';
+import { sharing } from './standIns/sharing';
+import { system } from './standIns/system';
+
+/** The phone's adapters where they work in a browser, and stand-ins for the rest. */
+export const previewAdapters = {
+  audioPlayer,
+  biometrics,
+  dateTimePicker,
+  files,
+  haptics,
+  imagePicker,
+  microphone,
+  motionSensor,
+  network,
+  notifications,
+  platformSignIn,
+  secureStorage,
+  sharing,
+  system,
+};
