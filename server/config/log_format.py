@@ -8,6 +8,12 @@ from typing import Any
 class RedactingFormatter(logging.Formatter):
     """Prints an exception's type and stack without its message, which may quote user input."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Celery also interpolates a failed task's exception into the line itself.
+        if isinstance(record.args, dict) and "exc" in record.args:
+            record.args = {**record.args, "exc": "[redacted]"}
+        return super().format(record)
+
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         _, exception, stack = exc_info
         return "".join([*traceback.format_tb(stack), type(exception).__qualname__])

@@ -21,7 +21,7 @@ DATABASES = build_databases(env.str("DATABASE_URL", default="postgres:///evenkee
 REDIS_URL = env.str("REDIS_URL", default="")
 IN_MEMORY_CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CHANNEL_LAYERS = build_channel_layers(REDIS_URL) if REDIS_URL else IN_MEMORY_CHANNEL_LAYERS
-CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_BROKER_URL = REDIS_URL or "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 RATE_LIMIT_STORAGE_URL = REDIS_URL or "memory://"
 # End-to-end tests sign up hundreds of users from one address.

@@ -8,6 +8,7 @@ import pytest
 from cryptography.fernet import Fernet
 
 from config.base_settings import BASE_DIR
+from config.celery import celery_app
 from config.environment import read_ai_endpoints
 from config.log_format import RedactingFormatter
 
@@ -59,3 +60,13 @@ def test_logged_exception_omits_its_message():
     error = ValueError("private marker")
     record = logging.makeLogRecord({"msg": "Failed", "exc_info": (ValueError, error, None)})
     assert RedactingFormatter().format(record) == "Failed\nValueError"
+
+
+def test_logged_task_failure_omits_the_exceptions_message(caplog):
+    @celery_app.task
+    def fail_with_user_text():
+        raise ValueError("private marker".upper())
+
+    fail_with_user_text.delay()
+    [record] = caplog.records
+    assert "PRIVATE MARKER" not in RedactingFormatter().format(record).splitlines()[0]
