@@ -58,24 +58,48 @@ def find_highlights(summary: WeekSummary) -> Highlights:
         for icon, count in icon_counts.most_common(_MAX_REPEATED_TOPIC_COUNT)
         if count >= _MIN_REPETITION_COUNT
     }
-    # Repeated topics have their own sentences, so the credits prefer the other tasks.
-    credit_entries = sorted(entries, key=lambda entry: entry.icon in count_by_repeated_icon)
 
     selector = _MentionSelector(summary)
+    request = selector.select_commitment(summary.completed_requests)
+    pact = selector.select_commitment(summary.kept_pacts)
+    big_job = selector.select_entry(
+        entry for entry in entries[:1] if entry.minutes >= _MIN_BIG_JOB_MINUTES
+    )
+    first_time = selector.select_entry(entry for entry in entries if entry.is_first_time)
+    shared_entries, individual_entries = _partition_shared_entries(entries)
+    shared_phrase = selector.select_shared_phrase(shared_entries)
+    # Repeated topics have their own sentences, so the credits prefer the other tasks.
+    credit_entries = sorted(
+        individual_entries if shared_phrase else entries,
+        key=lambda entry: entry.icon in count_by_repeated_icon,
+    )
     return Highlights(
         count_by_repeated_icon=count_by_repeated_icon,
-        request=selector.select_commitment(summary.completed_requests),
-        pact=selector.select_commitment(summary.kept_pacts),
-        big_job=selector.select_entry(
-            entry for entry in entries[:1] if entry.minutes >= _MIN_BIG_JOB_MINUTES
-        ),
-        first_time=selector.select_entry(entry for entry in entries if entry.is_first_time),
-        shared_phrase=selector.select_shared_phrase(entries),
+        request=request,
+        pact=pact,
+        big_job=big_job,
+        first_time=first_time,
+        shared_phrase=shared_phrase,
         credits=(
             selector.select_credits(credit_entries, author_index=0),
             selector.select_credits(credit_entries, author_index=1),
         ),
     )
+
+
+def _partition_shared_entries(
+    entries: Sequence[WeekEntry],
+) -> tuple[list[WeekEntry], list[WeekEntry]]:
+    """Return the entries whose task both partners logged, and the remaining entries."""
+    logged_tasks = {(entry.author_index, normalize_title(entry.title)) for entry in entries}
+    shared_entries, individual_entries = [], []
+    for entry in entries:
+        partner_index = 1 - entry.author_index
+        if (partner_index, normalize_title(entry.title)) in logged_tasks:
+            shared_entries.append(entry)
+        else:
+            individual_entries.append(entry)
+    return shared_entries, individual_entries
 
 
 class _MentionSelector:
@@ -92,18 +116,11 @@ class _MentionSelector:
                 return Mention(entry, phrase)
         return None
 
-    def select_shared_phrase(self, entries: Sequence[WeekEntry]) -> str | None:
-        first_partner_titles = {
-            normalize_title(entry.title) for entry in entries if entry.author_index == 0
-        }
-        mention = self.select_entry(
-            entry
-            for entry in entries
-            if entry.author_index == 1 and normalize_title(entry.title) in first_partner_titles
-        )
+    def select_shared_phrase(self, shared_entries: Sequence[WeekEntry]) -> str | None:
+        mention = self.select_entry(shared_entries)
         if mention is None:
             return None
-        self._reserve_phrase(0, mention.past_phrase)
+        self._reserve_phrase(1 - mention.entry.author_index, mention.past_phrase)
         return mention.past_phrase
 
     def select_credits(self, entries: Sequence[WeekEntry], *, author_index: int) -> list[Mention]:
