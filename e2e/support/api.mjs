@@ -3,23 +3,19 @@ import { SERVER_URL, TIMEZONE } from './environment.mjs';
 
 export const PASSWORD = 'correct horse battery';
 
-async function sendJson({ method, url, token, body }) {
-  const response = await fetch(`${SERVER_URL}${url}`, {
+/** Calls the API as `account`, which is `{ token, user }` or null. */
+export async function callApi(account, method, path, body) {
+  const response = await fetch(`${SERVER_URL}/api/v1${path}`, {
     method,
     headers: {
       'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(account && { Authorization: `Bearer ${account.token}` }),
     },
     body: body && JSON.stringify(body),
   });
   const text = await response.text();
-  if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
+  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
   return text ? JSON.parse(text) : null;
-}
-
-/** Calls the API as `account`, which is `{ token, user }` or null. */
-export function callApi(account, method, path, body) {
-  return sendJson({ method, url: `/api/v1${path}`, token: account?.token, body });
 }
 
 /** Creates a record with a new id in the account's couple. */
@@ -58,5 +54,5 @@ export async function createCouple({ timezone = TIMEZONE, partnerName = 'Sam' } 
 
 /** Resolves to `{ alex, sam }` of a new copy of the demo couple. */
 export function createDemoCouple() {
-  return sendJson({ method: 'POST', url: '/dev/demo-couples', body: { timezone: TIMEZONE } });
+  return callApi(null, 'POST', '/dev/demo-couples', { timezone: TIMEZONE });
 }
