@@ -285,7 +285,7 @@ paths:
   /api/v1/entry-repeats:
     get:
       operationId: entry_repeats_list
-      description: The tasks that the caller is most likely to log now.
+      description: The tasks that the caller is likely to log again.
       tags:
       - entry-repeats
       security:
@@ -1005,11 +1005,18 @@ components:
           type: string
         isTitleHidden:
           type: boolean
+        scoresByUtcHour:
+          type: array
+          items:
+            type: number
+            format: double
+          readOnly: true
       required:
       - area
       - icon
       - isTitleHidden
       - minutes
+      - scoresByUtcHour
       - tag
       - title
     RepeatList:

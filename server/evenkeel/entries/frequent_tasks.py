@@ -25,7 +25,11 @@ class FrequentTask:
     tag: str
     icon: str
     is_title_hidden: bool = False
-    entry_count: int = 0
+    done_times: tuple[datetime, ...] = ()
+
+    @property
+    def entry_count(self) -> int:
+        return len(self.done_times)
 
 
 class EntryRow(NamedTuple):
@@ -82,7 +86,7 @@ def _build_task(latest_entry: Entry, rows: list[EntryRow]) -> FrequentTask:
         tag=latest_entry.tag,
         icon=latest_entry.icon,
         is_title_hidden=latest_entry.is_title_hidden,
-        entry_count=len(rows),
+        done_times=tuple(row.done_at for row in rows),
     )
 
 

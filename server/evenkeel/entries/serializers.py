@@ -4,7 +4,9 @@ from rest_framework import serializers
 
 from evenkeel.ai.tagging import GENERIC_ICON_BY_AREA, Area, Tag, TaskIcon
 from evenkeel.core.serializers import CaptureTimeField, EditSerializer, Serializer
+from evenkeel.entries.frequent_tasks import FrequentTask
 from evenkeel.entries.models import MAX_MINUTES, MAX_TITLE_LENGTH, Entry, EntrySource, TagSource
+from evenkeel.entries.repeats import score_task_by_hour
 from evenkeel.entries.selectors import can_read_title
 
 AREAS = [area.value for area in Area]
@@ -73,6 +75,10 @@ class SuggestionListSerializer(Serializer):
 class RepeatSerializer(SuggestionSerializer):
     title = serializers.CharField()
     is_title_hidden = serializers.BooleanField()
+    scores_by_utc_hour = serializers.SerializerMethodField()
+
+    def get_scores_by_utc_hour(self, task: FrequentTask) -> list[float]:
+        return score_task_by_hour(task)
 
 
 class RepeatListSerializer(Serializer):

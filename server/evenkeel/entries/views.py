@@ -67,6 +67,6 @@ class SuggestionsView(ApiView):
 class RepeatsView(ApiView):
     @extend_schema(operation_id="entry_repeats_list", responses=RepeatListSerializer)
     def get(self, request: Request) -> Response:
-        """The tasks that the caller is most likely to log now."""
+        """The tasks that the caller is likely to log again."""
         repeats = list_repeats(user=self.user)
         return Response(self.serialize(RepeatListSerializer, {"results": repeats}))

@@ -8,7 +8,7 @@ import { useIsForeground } from '../../offline';
 const CHIP_COUNT = 8;
 
 export function rankRepeatTasks(tasks, now) {
-  const getScore = (task) => task.scoresByUtcHour?.[now.getUTCHours()] ?? 0;
+  const getScore = (task) => task.scoresByUtcHour[now.getUTCHours()];
   return [...tasks]
     .sort((first, second) => getScore(second) - getScore(first))
     .slice(0, CHIP_COUNT);

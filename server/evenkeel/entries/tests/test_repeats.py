@@ -37,10 +37,11 @@ def test_recent_task_outranks_an_abandoned_one(owner_client):
     assert list_repeats(owner_client)[:2] == ["Mopped", "Ironed"]
 
 
-def test_task_of_this_time_of_day_ranks_first(owner_client):
-    log_past_entry(owner_client, "Mopped", hours=48)
-    log_past_entry(owner_client, "Ironed", hours=12)
-    assert list_repeats(owner_client)[:2] == ["Mopped", "Ironed"]
+def test_task_scores_highest_around_its_time_of_day(owner_client):
+    yesterday = timezone.now() - timedelta(days=1)
+    log_entry(owner_client, doneAt=yesterday.replace(hour=23))
+    scores = list_repeats(owner_client, "scoresByUtcHour")[0]
+    assert [hour for hour in range(24) if scores[hour] == max(scores)] == [0, 1, 21, 22, 23]
 
 
 def test_one_long_session_does_not_change_the_usual_minutes(owner_client):
