@@ -1,5 +1,35 @@
+from datetime import timedelta
+
 from dev.demo.couple import DemoCouple
+from evenkeel.entries.models import Entry
+from evenkeel.entries.suggestions import compute_title_digest
+from evenkeel.thank_yous.models import ThankYou
+
+# Each title is a one-off entry of an earlier week.
+TEXT_BY_ENTRY_TITLE = {
+    "Cleaned the oven": "I didn’t know it had a light in it.",
+    "Fixed the leaky faucet": "The silence is beautiful.",
+    "Took the dog to the vet": "",
+    "Planned Mia’s birthday party": "She’ll remember that day for years. So will I.",
+}
 
 
 def add_demo_thank_yous(demo: DemoCouple) -> None:
-    """Add the demo couple's thank yous."""
+    digests = [compute_title_digest(title) for title in TEXT_BY_ENTRY_TITLE]
+    entry_thank_yous = [
+        ThankYou(
+            couple=demo.couple,
+            user=demo.sam if entry.user_id == demo.alex.id else demo.alex,
+            entry=entry,
+            text=TEXT_BY_ENTRY_TITLE[entry.title],
+            created_at=entry.done_at + timedelta(hours=2),
+        )
+        for entry in Entry.objects.filter(couple=demo.couple, title_digest__in=digests)
+    ]
+    note_thank_you = ThankYou(
+        couple=demo.couple,
+        user=demo.sam,
+        text="For the coffee that was waiting when I got up.",
+        created_at=demo.now - timedelta(hours=5),
+    )
+    ThankYou.objects.bulk_create([*entry_thank_yous, note_thank_you])

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.thank_yous import views
+
+urlpatterns = [
+    path("thank-yous", views.ThankYousView.as_view()),
+    path("thank-yous/<uuid:pk>", views.ThankYouView.as_view()),
+    path("thanked-entries", views.ThankedEntriesView.as_view()),
+]
