@@ -322,6 +322,152 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/feelings:
+    get:
+      operationId: feelings_list
+      description: Both partners' shared feelings and the caller's private ones, newest
+        first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - feelings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeelingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: feelings_create
+      tags:
+      - feelings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeelingCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feeling'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/feelings/{id}:
+    get:
+      operationId: feelings_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feelings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feeling'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: feelings_partial_update
+      description: Share a private feeling, or withdraw a shared one by making it
+        private.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feelings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFeelingEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feeling'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: feelings_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feelings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/feelings/{id}/reply:
+    put:
+      operationId: feelings_reply_update
+      description: Reply to the partner's feeling, or replace the earlier reply.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feelings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeelingReplyTextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feeling'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/health:
     get:
       operationId: health_retrieve
@@ -390,6 +536,117 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/thank-yous:
+    get:
+      operationId: thank_yous_list
+      description: The thank-yous that the caller sent and received, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - thank-yous
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThankYouList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: thank_yous_create
+      description: Thank the partner with a note, for one of their entries, or both.
+      tags:
+      - thank-yous
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThankYouCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThankYou'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/thank-yous/{id}:
+    get:
+      operationId: thank_yous_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thank-yous
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThankYou'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: thank_yous_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - thank-yous
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/thanked-entries:
+    get:
+      operationId: thanked_entries_list
+      description: The entries of one week for which the caller has sent a thank-you.
+      parameters:
+      - in: query
+        name: weekKey
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^2\d{3}-W\d{2}$
+      tags:
+      - thanked-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThankedEntryList'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /api/v1/transcriptions:
@@ -744,6 +1001,153 @@ components:
       - id
       - source
       - title
+    Feeling:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        emotion:
+          enum:
+          - happy
+          - loved
+          - grateful
+          - calm
+          - tired
+          - stressed
+          - overwhelmed
+          - anxious
+          - sad
+          - lonely
+          - unseen
+          - frustrated
+          type: string
+        intensity:
+          type: integer
+          maximum: 5
+          minimum: 1
+        userId:
+          type: string
+          format: uuid
+        need:
+          enum:
+          - listen
+          - hug
+          - hand
+          - space
+          - talk
+          - sharing
+          - null
+          type:
+          - string
+          - 'null'
+        note:
+          type:
+          - string
+          - 'null'
+        isPrivate:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        postedAt:
+          type: string
+          format: date-time
+          description: Follows createdAt if it was shared later.
+        reply:
+          oneOf:
+          - $ref: '#/components/schemas/FeelingReply'
+          - type: 'null'
+      required:
+      - coupleId
+      - createdAt
+      - emotion
+      - id
+      - intensity
+      - isPrivate
+      - need
+      - note
+      - postedAt
+      - reply
+      - userId
+    FeelingCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        emotion:
+          enum:
+          - happy
+          - loved
+          - grateful
+          - calm
+          - tired
+          - stressed
+          - overwhelmed
+          - anxious
+          - sad
+          - lonely
+          - unseen
+          - frustrated
+          type: string
+        intensity:
+          type: integer
+          maximum: 5
+          minimum: 1
+        need:
+          enum:
+          - listen
+          - hug
+          - hand
+          - space
+          - talk
+          - sharing
+          - null
+          type:
+          - string
+          - 'null'
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        isPrivate:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - coupleId
+      - emotion
+      - id
+      - intensity
+    FeelingReply:
+      type: object
+      properties:
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - text
+    FeelingReplyTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - text
     Health:
       type: object
       properties:
@@ -811,6 +1215,34 @@ components:
           type:
           - string
           - 'null'
+    PaginatedFeelingList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feeling'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedThankYouList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThankYou'
+        next:
+          type:
+          - string
+          - 'null'
     Partner:
       type: object
       properties:
@@ -867,6 +1299,14 @@ components:
         editedAt:
           type: string
           format: date-time
+    PatchedFeelingEditRequest:
+      type: object
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+        isPrivate:
+          type: boolean
     PatchedProfileRequest:
       type: object
       properties:
@@ -1128,6 +1568,86 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Suggestion'
+      required:
+      - results
+    ThankYou:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        fromUserId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          description: Empty when it was sent without a note.
+        entryId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        entry:
+          oneOf:
+          - $ref: '#/components/schemas/Entry'
+          - type: 'null'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - coupleId
+      - createdAt
+      - entry
+      - entryId
+      - fromUserId
+      - id
+      - text
+    ThankYouCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 140
+        entryId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - coupleId
+      - id
+    ThankedEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the thank-you.
+        entryId:
+          type: string
+          format: uuid
+      required:
+      - entryId
+      - id
+    ThankedEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThankedEntry'
       required:
       - results
     TitlesRequest:
