@@ -1,3 +1,3 @@
 export function createFakeBiometrics() {
-  return {};
+  return { hasScreenLock: jest.fn(async () => true), authenticateOwner: jest.fn(async () => true) };
 }

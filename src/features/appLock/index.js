@@ -1,2 +1,2 @@
-export const AppLockGuard = ({ children }) => children;
-export const AppLockSetting = () => null;
+export { AppLockGuard } from './AppLockGuard';
+export { AppLockSetting } from './AppLockSetting';
