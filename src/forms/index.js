@@ -1,2 +1,3 @@
+export { useDebouncedText } from './useDebouncedText';
 export { useSchemaForm } from './useSchemaForm';
 export { trimValues, validateValues } from './validateValues';

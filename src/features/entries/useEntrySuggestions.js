@@ -1,21 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useApiClient } from '../../api';
 import { EntriesCreateBody, EntrySuggestionsCreateResponse } from '../../api/generated/schemas';
+import { useDebouncedText } from '../../forms';
 import { suggestFromKeywords } from './suggestFromKeywords';
 
 const SUGGESTION_TIMEOUT_MS = 5000;
-const TYPING_DEBOUNCE_MS = 150;
 const MAX_TITLE_COUNT = 10;
-
-function useDebouncedText(text) {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
 
 function selectRequestTitles(titles) {
   return titles
