@@ -65,7 +65,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.{js,mjs}', '{bench,e2e,scripts}/**/*.{js,mjs}', 'dev/*.mjs'],
+    files: ['**/*.config.{js,mjs}', 'bench/**/*.js', '**/*.mjs'],
     languageOptions: { globals: globals.node },
     // Playwright fixtures receive a callback named `use`, which is not a React hook.
     rules: { 'react-hooks/rules-of-hooks': 'off' },

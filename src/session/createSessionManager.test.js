@@ -83,8 +83,9 @@ test('signing out removes the read cache', async () => {
 });
 
 test('signing out clears the notifications', async () => {
+  const clearAllNotifications = jest.spyOn(deviceAdapters.notifications, 'clearAllNotifications');
   await manager.signOut();
-  expect(deviceAdapters.notifications.clearAllNotifications).toHaveBeenCalled();
+  expect(clearAllNotifications).toHaveBeenCalled();
 });
 
 test('a queue of an unknown format version is left untouched', async () => {
