@@ -468,6 +468,99 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/gratitude:
+    get:
+      operationId: gratitude_list
+      description: Both partners' notes, latest day first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - gratitude
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGratitudeList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: gratitude_create
+      description: Write the caller's note for the couple-local day of `createdAt`.
+      tags:
+      - gratitude
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GratitudeCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gratitude'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/gratitude/{id}:
+    patch:
+      operationId: gratitude_partial_update
+      description: Edit a note. `editedAt` must fall on the note's day.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gratitude
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGratitudeEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Gratitude'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: gratitude_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gratitude
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/health:
     get:
       operationId: health_retrieve
@@ -536,6 +629,177 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/moments:
+    get:
+      operationId: moments_list
+      description: Both partners' moments, newest first, and their total `count`.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMomentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: moments_create
+      tags:
+      - moments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MomentCreateRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MomentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Moment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/moments/{id}:
+    patch:
+      operationId: moments_partial_update
+      description: A multipart `photo` adds or replaces the photo, and a null one
+        removes it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMomentEditRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedMomentEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Moment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: moments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/moments/{id}/photo:
+    get:
+      operationId: moments_photo_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/moments/{id}/thumbnail:
+    get:
+      operationId: moments_thumbnail_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/moments/draw:
+    get:
+      operationId: moments_draw_retrieve
+      description: A random moment other than `previousId`, unless that is the only
+        one.
+      parameters:
+      - in: query
+        name: previousId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - moments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draw'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /api/v1/thank-yous:
@@ -791,6 +1055,16 @@ components:
         timezone:
           type: string
           minLength: 1
+    Draw:
+      type: object
+      properties:
+        moment:
+          oneOf:
+          - $ref: '#/components/schemas/Moment'
+          - type: 'null'
+          description: Null when the jar is empty.
+      required:
+      - moment
     Entry:
       type: object
       properties:
@@ -1148,6 +1422,57 @@ components:
           maxLength: 500
       required:
       - text
+    Gratitude:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - coupleId
+      - createdAt
+      - date
+      - id
+      - text
+      - userId
+    GratitudeCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 280
+        createdAt:
+          type: string
+          format: date-time
+        replacesId:
+          type: string
+          format: uuid
+          description: The caller's note of the same day that this one replaces.
+      required:
+      - coupleId
+      - id
+      - text
     Health:
       type: object
       properties:
@@ -1201,6 +1526,73 @@ components:
           maxItems: 500
       required:
       - itemIds
+    Moment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        photoPath:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        thumbnailPath:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        photoAspectRatio:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Width over height.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - coupleId
+      - createdAt
+      - id
+      - photoAspectRatio
+      - photoPath
+      - text
+      - thumbnailPath
+      - userId
+    MomentCreateRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        photo:
+          type:
+          - string
+          - 'null'
+          format: binary
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - coupleId
+      - id
+      - text
     PaginatedEntryList:
       type: object
       required:
@@ -1229,6 +1621,37 @@ components:
           type:
           - string
           - 'null'
+    PaginatedGratitudeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Gratitude'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedMomentList:
+      type: object
+      required:
+      - results
+      - next
+      - count
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Moment'
+        next:
+          type:
+          - string
+          - 'null'
+        count:
+          type: integer
     PaginatedThankYouList:
       type: object
       required:
@@ -1307,6 +1730,35 @@ components:
           format: date-time
         isPrivate:
           type: boolean
+    PatchedGratitudeEditRequest:
+      type: object
+      properties:
+        editedAt:
+          type: string
+          format: date-time
+        text:
+          type: string
+          minLength: 1
+          maxLength: 280
+        previousText:
+          type: string
+          minLength: 1
+          description: The edit is a conflict if the stored text differs from this.
+    PatchedMomentEditRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        photo:
+          type:
+          - string
+          - 'null'
+          format: binary
+        editedAt:
+          type: string
+          format: date-time
     PatchedProfileRequest:
       type: object
       properties:

@@ -10,6 +10,7 @@ from django.db import models, transaction
 from django.db.models.fields.files import FieldFile
 from django.http import HttpResponse
 from django.utils.deconstruct import deconstructible
+from rest_framework.exceptions import NotFound
 
 from evenkeel.core.encryption import decrypt_bytes, encrypt_bytes
 
@@ -46,7 +47,9 @@ class EncryptedFileField(models.FileField):
 
 
 def build_media_response(file: FieldFile, *, content_type: str) -> HttpResponse:
-    """Return the decrypted `file`. The caller has authorized the viewer."""
+    """Return the decrypted `file`, or 404 for an empty field. The caller authorizes the viewer."""
+    if not file:
+        raise NotFound
     with file.open("rb") as content:
         headers = {"Cache-Control": "private, no-store"}
         return HttpResponse(content.read(), content_type=content_type, headers=headers)

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.gratitude import views
+
+urlpatterns = [
+    path("gratitude", views.GratitudeListView.as_view()),
+    path("gratitude/<uuid:pk>", views.GratitudeView.as_view()),
+]

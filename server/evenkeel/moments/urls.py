@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.moments import views
+
+urlpatterns = [
+    path("moments", views.MomentsView.as_view()),
+    path("moments/draw", views.DrawView.as_view()),
+    path("moments/<uuid:pk>", views.MomentView.as_view()),
+    path("moments/<uuid:pk>/photo", views.PhotoView.as_view()),
+    path("moments/<uuid:pk>/thumbnail", views.ThumbnailView.as_view()),
+]
