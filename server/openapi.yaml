@@ -576,6 +576,237 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/help-request-previews:
+    post:
+      operationId: help_request_previews_create
+      description: The phrase, estimate and window for a typed task. Nothing is stored.
+      tags:
+      - help-request-previews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HelpRequestTaskRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestSuggestion'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-request-suggestions:
+    get:
+      operationId: help_request_suggestions_list
+      description: Tasks to ask for or, with `isOffer`, to take over. The best is
+        first.
+      parameters:
+      - in: query
+        name: isOffer
+        schema:
+          type: boolean
+      tags:
+      - help-request-suggestions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RequestSuggestionList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests:
+    get:
+      operationId: help_requests_list
+      description: Both partners' requests and offers, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHelpRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: help_requests_create
+      description: Ask for help. With `isOffer`, the caller is the doer and the request
+        starts accepted.
+      tags:
+      - help-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HelpRequestCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests/{id}/accept:
+    post:
+      operationId: help_requests_accept_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests/{id}/cancel:
+    post:
+      operationId: help_requests_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests/{id}/complete:
+    post:
+      operationId: help_requests_complete_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests/{id}/decline:
+    post:
+      operationId: help_requests_decline_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests/{id}/postpone:
+    post:
+      operationId: help_requests_postpone_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/help-requests/{id}/reopen:
+    post:
+      operationId: help_requests_reopen_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - help-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HelpRequest'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/me:
     get:
       operationId: me_retrieve
@@ -1482,6 +1713,200 @@ components:
           type: string
       required:
       - status
+    HelpRequest:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        task:
+          type: string
+        phrase:
+          type: string
+          description: The imperative in "Could you ___?". Empty if the task has no
+            such form.
+        window:
+          enum:
+          - next_hour
+          - today
+          - tonight
+          - tomorrow
+          - weekend
+          - none
+          type: string
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        fromUserId:
+          type: string
+          format: uuid
+          description: The partner who gets help.
+        toUserId:
+          type: string
+          format: uuid
+          description: The partner who does the task.
+        status:
+          enum:
+          - sent
+          - accepted
+          - declined
+          - done
+          - canceled
+          - expired
+          type: string
+        isOffer:
+          type: boolean
+        isPostponed:
+          type: boolean
+        wasReachableByPush:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        acceptedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        respondedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        entryId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - acceptedAt
+      - area
+      - completedAt
+      - coupleId
+      - createdAt
+      - entryId
+      - expiresAt
+      - fromUserId
+      - icon
+      - id
+      - isOffer
+      - isPostponed
+      - minutes
+      - phrase
+      - respondedAt
+      - status
+      - tag
+      - task
+      - toUserId
+      - wasReachableByPush
+      - window
+    HelpRequestCreateRequest:
+      type: object
+      properties:
+        task:
+          type: string
+          minLength: 1
+          maxLength: 120
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        window:
+          enum:
+          - next_hour
+          - today
+          - tonight
+          - tomorrow
+          - weekend
+          - none
+          type: string
+        isOffer:
+          type: boolean
+      required:
+      - coupleId
+      - id
+      - minutes
+      - task
+    HelpRequestTaskRequest:
+      type: object
+      properties:
+        task:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - task
     Invite:
       type: object
       properties:
@@ -1631,6 +2056,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Gratitude'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedHelpRequestList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HelpRequest'
         next:
           type:
           - string
@@ -1918,6 +2357,98 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Repeat'
+      required:
+      - results
+    RequestSuggestion:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        task:
+          type: string
+        phrase:
+          type: string
+          description: The imperative in "Could you ___?". Empty if the task has no
+            such form.
+        window:
+          enum:
+          - next_hour
+          - today
+          - tonight
+          - tomorrow
+          - weekend
+          - none
+          type: string
+      required:
+      - area
+      - icon
+      - minutes
+      - phrase
+      - tag
+      - task
+      - window
+    RequestSuggestionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RequestSuggestion'
       required:
       - results
     SignIn:
