@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.surprise_cards import views
+
+urlpatterns = [
+    path("surprise-cards", views.SurpriseCardsView.as_view()),
+    path("surprise-cards/<uuid:pk>", views.SurpriseCardView.as_view()),
+    path("surprise-cards/<uuid:pk>/reveal", views.RevealVoteView.as_view()),
+]
