@@ -3,6 +3,30 @@ info:
   title: Evenkeel API
   version: 1.0.0
 paths:
+  /api/v1/answers/{id}/audio:
+    get:
+      operationId: answers_audio_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - answers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            audio/mp4:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/auth/login:
     post:
       operationId: auth_login_create
@@ -1033,6 +1057,205 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/questions:
+    get:
+      operationId: questions_list
+      description: One question per day, from today back to the day of pairing.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: date
+      tags:
+      - questions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuestionPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/questions/{date}:
+    get:
+      operationId: questions_retrieve
+      parameters:
+      - in: path
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - questions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyQuestion'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/questions/{date}/answer:
+    put:
+      operationId: questions_answer_update
+      description: Create the caller's answer, or replace it while the partner has
+        not answered.
+      parameters:
+      - in: path
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - questions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnswerSaveRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AnswerSaveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyQuestion'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/surprise-cards:
+    get:
+      operationId: surprise_cards_list
+      description: The couple's cards, most recently sealed or revealed first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          enum:
+          - sealed
+          - revealed
+          type: string
+          minLength: 1
+      tags:
+      - surprise-cards
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSurpriseCardList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: surprise_cards_create
+      description: Seal and send a card. Sending is not a reveal vote.
+      tags:
+      - surprise-cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SurpriseCardCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurpriseCard'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/surprise-cards/{id}:
+    get:
+      operationId: surprise_cards_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - surprise-cards
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurpriseCard'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: surprise_cards_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - surprise-cards
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/surprise-cards/{id}/reveal:
+    post:
+      operationId: surprise_cards_reveal_create
+      description: Vote to reveal the card. It opens with the second partner's vote.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - surprise-cards
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurpriseCard'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/thank-yous:
     get:
       operationId: thank_yous_list
@@ -1204,6 +1427,70 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    Answer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        text:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          description: Null for a spoken answer.
+        transcript:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          description: Null for a typed answer.
+        audioPath:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        audioDurationSeconds:
+          type:
+          - number
+          - 'null'
+          format: double
+        createdAt:
+          type: string
+          format: date-time
+          description: Replacing an answer renews it.
+      required:
+      - audioDurationSeconds
+      - audioPath
+      - createdAt
+      - id
+      - text
+      - transcript
+      - userId
+    AnswerSaveRequest:
+      type: object
+      properties:
+        coupleId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          description: The typed answer, or the transcript of a spoken one, which
+            may be empty.
+          maxLength: 1000
+        audio:
+          type: string
+          format: binary
+        keepsAudio:
+          type: boolean
+          default: false
+          description: Retains the recording of the answer that this one replaces.
+      required:
+      - coupleId
+      - text
     Calendar:
       type: object
       properties:
@@ -1286,6 +1573,44 @@ components:
         timezone:
           type: string
           minLength: 1
+    DailyQuestion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: date
+        date:
+          type: string
+          format: date
+        text:
+          type: string
+        mood:
+          enum:
+          - playful
+          - memories
+          - everyday
+          - dreams
+          - deep
+          type: string
+        ownAnswer:
+          oneOf:
+          - $ref: '#/components/schemas/Answer'
+          - type: 'null'
+        partnerAnswer:
+          oneOf:
+          - $ref: '#/components/schemas/Answer'
+          - type: 'null'
+          description: Null until the caller answers.
+        hasPartnerAnswered:
+          type: boolean
+      required:
+      - date
+      - hasPartnerAnswered
+      - id
+      - mood
+      - ownAnswer
+      - partnerAnswer
+      - text
     Draw:
       type: object
       properties:
@@ -2091,6 +2416,20 @@ components:
           - 'null'
         count:
           type: integer
+    PaginatedSurpriseCardList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SurpriseCard'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedThankYouList:
       type: object
       required:
@@ -2258,6 +2597,21 @@ components:
       required:
       - platform
       - token
+    QuestionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyQuestion'
+        next:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - next
+      - results
     RecordingRequest:
       type: object
       properties:
@@ -2553,6 +2907,89 @@ components:
             $ref: '#/components/schemas/Suggestion'
       required:
       - results
+    SurpriseCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        fromUserId:
+          type: string
+          format: uuid
+        content:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          description: Null for both partners while sealed.
+        design:
+          enum:
+          - sunset
+          - starlight
+          - garden
+          - hearts
+          - sailing
+          - party
+          type: string
+        status:
+          enum:
+          - sealed
+          - revealed
+          type: string
+        revealVotes:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+        revealedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - content
+      - coupleId
+      - createdAt
+      - design
+      - fromUserId
+      - id
+      - revealVotes
+      - revealedAt
+      - status
+    SurpriseCardCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        content:
+          type: string
+          minLength: 1
+          maxLength: 500
+        design:
+          enum:
+          - sunset
+          - starlight
+          - garden
+          - hearts
+          - sailing
+          - party
+          type: string
+          default: sunset
+      required:
+      - content
+      - coupleId
+      - id
     ThankYou:
       type: object
       properties:
