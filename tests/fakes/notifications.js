@@ -1,3 +1,1 @@
-export function createFakeNotifications() {
-  return { clearAllNotifications: async () => {} };
-}
+export { createMemoryNotifications as createFakeNotifications } from '../../dev/standIns/createMemoryNotifications';
