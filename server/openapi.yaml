@@ -1367,6 +1367,98 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/todos:
+    get:
+      operationId: todos_list
+      description: The caller's open to-dos and those completed in the last 25 hours,
+        newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - todos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTodoList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: todos_create
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TodoCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/todos/{id}:
+    patch:
+      operationId: todos_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTodoEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: todos_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/transcriptions:
     post:
       operationId: transcriptions_create
@@ -2444,6 +2536,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedTodoList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Todo'
+        next:
+          type:
+          - string
+          - 'null'
     Partner:
       type: object
       properties:
@@ -2581,6 +2687,28 @@ components:
           - percentages
           - words
           type: string
+    PatchedTodoEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dueAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        remindAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+        done:
+          type: boolean
     PushTokenRequest:
       type: object
       properties:
@@ -3083,6 +3211,69 @@ components:
           minItems: 1
       required:
       - titles
+    Todo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        dueAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        remindAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        done:
+          type: boolean
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - completedAt
+      - createdAt
+      - done
+      - dueAt
+      - id
+      - remindAt
+      - title
+      - userId
+    TodoCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dueAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        remindAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - title
     Transcription:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from evenkeel.todos import views
+
+urlpatterns = [
+    path("todos", views.TodosView.as_view()),
+    path("todos/<uuid:pk>", views.TodoView.as_view()),
+]
