@@ -66,17 +66,24 @@ export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, 
   return (
     <>
       {isVisible && !isKeyboardVisible && (
-        <View role="tablist" style={[styles.bar, surface, { bottom }]}>
-          {Object.keys(ICONS_BY_NAME).map((name) => (
-            <BarItem
-              key={name}
-              name={name}
-              isSelected={name === selectedName}
-              hasUnread={unreadDestinations.has(name)}
-              onPress={() => (name === 'Add' ? setIsAddSheetOpen(true) : onNavigate(name))}
-            />
-          ))}
-        </View>
+        <>
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            locations={[0, 0.6]}
+            style={[styles.scrim, { height: bottom + FLOATING_BAR_HEIGHT }]}
+          />
+          <View role="tablist" style={[styles.bar, surface, { bottom }]}>
+            {Object.keys(ICONS_BY_NAME).map((name) => (
+              <BarItem
+                key={name}
+                name={name}
+                isSelected={name === selectedName}
+                hasUnread={unreadDestinations.has(name)}
+                onPress={() => (name === 'Add' ? setIsAddSheetOpen(true) : onNavigate(name))}
+              />
+            ))}
+          </View>
+        </>
       )}
       <AddSheet isOpen={isAddSheetOpen} onClose={closeAddSheet} onNavigate={onNavigate} />
     </>
@@ -84,6 +91,7 @@ export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, 
 });
 
 const styles = StyleSheet.create({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.gutter,

@@ -23,6 +23,7 @@ export function DayChoice({ date, onChange }) {
     <>
       <ChoiceGroup
         label={t('card.day')}
+        isLabelHidden
         columnCount={3}
         options={[
           ...recentDates.map((value) => ({ value, label: formatDayName(value, todayDate) })),

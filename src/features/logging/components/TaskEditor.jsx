@@ -56,6 +56,7 @@ export function TaskEditor({ task, errors, onChange, onRemove, onMerge }) {
         error={errors?.minutes}
         onChange={(minutes) => onChange({ minutes })}
       />
+      <DayChoice date={task.date} onChange={(date) => onChange({ date })} />
       <ChoiceGroup
         label={t('card.area')}
         columnCount={3}
@@ -63,7 +64,6 @@ export function TaskEditor({ task, errors, onChange, onRemove, onMerge }) {
         value={task.area}
         onChange={(area) => onChange({ area })}
       />
-      <DayChoice date={task.date} onChange={(date) => onChange({ date })} />
       <TagChoice
         tag={task.tag}
         isSuggested={task.isTagSuggested}
@@ -88,7 +88,7 @@ export function TaskEditor({ task, errors, onChange, onRemove, onMerge }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg - 2, borderWidth: 1 },
+  card: { gap: 10, padding: spacing.md, borderWidth: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titleInput: {
     flex: 1,

@@ -7,7 +7,7 @@ import { TaskEditor } from './TaskEditor';
 import { TaskSummaryRow } from './TaskSummaryRow';
 
 // With more tasks, an open editor would push the others off the screen.
-const MAX_TASK_COUNT_WITH_OPEN_EDITOR = 2;
+const MAX_TASK_COUNT_WITH_OPEN_EDITOR = 3;
 
 /** One card per task. The selected card and any invalid one are open for editing. */
 export function TaskList({ drafts, tasks, errorsById, onChange }) {
