@@ -1057,6 +1057,317 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/pact-completions:
+    post:
+      operationId: pact_completions_create
+      description: Complete an occurrence by logging an entry. Deleting that entry
+        undoes it.
+      tags:
+      - pact-completions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PactCompletionCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PactEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pact-occurrences:
+    get:
+      operationId: pact_occurrences_list
+      description: This and next week's occurrences, and later ones up to the caller's
+        60th alert.
+      tags:
+      - pact-occurrences
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OccurrenceList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts:
+    get:
+      operationId: pacts_list
+      description: The couple's pacts that have not ended, newest first.
+      tags:
+      - pacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PactList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: pacts_create
+      description: Propose a pact. The caller counts as agreed.
+      tags:
+      - pacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PactCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}:
+    get:
+      operationId: pacts_retrieve
+      description: One pact. A deleted one has the status `ended`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: pacts_partial_update
+      description: Change terms, which returns the pact to `proposed`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPactEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: pacts_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}/agree:
+    post:
+      operationId: pacts_agree_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PactRevisionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}/decline:
+    post:
+      operationId: pacts_decline_create
+      description: Decline or withdraw a proposal. A pact that was agreed before returns
+        to how it was.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PactRevisionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}/pause:
+    post:
+      operationId: pacts_pause_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}/resume:
+    post:
+      operationId: pacts_resume_create
+      description: Propose a paused or declined pact again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pact'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}/skip:
+    post:
+      operationId: pacts_skip_create
+      description: Skip one of the caller's occurrences.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OccurrenceDateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/pacts/{id}/take:
+    post:
+      operationId: pacts_take_create
+      description: Take a skipped occurrence. For the pact's owner, this undoes the
+        skip.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OccurrenceDateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/questions:
     get:
       operationId: questions_list
@@ -2435,6 +2746,587 @@ components:
       - coupleId
       - id
       - text
+    Occurrence:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The occurrence's date in the couple's time zone.
+        pactId:
+          type: string
+          format: uuid
+        startsAt:
+          type: string
+          format: date-time
+        alertAt:
+          type: string
+          format: date-time
+        ownerUserId:
+          type: string
+          format: uuid
+          description: The pact's owner, or whoever took this one.
+        isSkipped:
+          type: boolean
+        isProvisional:
+          type: boolean
+          description: The partner has yet to agree.
+        completion:
+          oneOf:
+          - $ref: '#/components/schemas/PactCompletion'
+          - type: 'null'
+      required:
+      - alertAt
+      - completion
+      - date
+      - isProvisional
+      - isSkipped
+      - ownerUserId
+      - pactId
+      - startsAt
+    OccurrenceDateRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The occurrence's date in the couple's time zone.
+      required:
+      - date
+    OccurrenceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Occurrence'
+        pacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PactTask'
+      required:
+      - pacts
+      - results
+    Pact:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        title:
+          type: string
+          maxLength: 120
+        ownerUserId:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          description: In the couple's time zone.
+        alertLeadMin:
+          enum:
+          - 15
+          - 30
+          - 60
+          type: integer
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - proposed
+          - active
+          - paused
+          - declined
+          - ended
+          type: string
+        revision:
+          type: integer
+        lastChange:
+          enum:
+          - proposed
+          - edited
+          - resumed
+          - agreed
+          - declined
+          - withdrawn
+          - paused
+          - deleted
+          - taken
+          type: string
+        changedBy:
+          type: string
+          format: uuid
+        proposedBy:
+          type: string
+          format: uuid
+        agreedBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+        agreedOn:
+          type:
+          - string
+          - 'null'
+          format: date
+          description: Null if never agreed.
+        previousTerms:
+          oneOf:
+          - $ref: '#/components/schemas/PactTerms'
+          - type: 'null'
+          description: The terms that an open proposal replaces.
+      required:
+      - agreedBy
+      - agreedOn
+      - alertLeadMin
+      - area
+      - changedBy
+      - coupleId
+      - icon
+      - id
+      - lastChange
+      - minutes
+      - ownerUserId
+      - previousTerms
+      - proposedBy
+      - revision
+      - status
+      - tag
+      - time
+      - title
+      - weekdays
+    PactCompletion:
+      type: object
+      properties:
+        entryId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+      required:
+      - entryId
+      - userId
+    PactCompletionCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        isTitleHidden:
+          type: boolean
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        doneAt:
+          type: string
+          format: date-time
+        date:
+          type: string
+          format: date
+          description: The occurrence's date in the couple's time zone.
+        id:
+          type: string
+          format: uuid
+          description: The id of the new entry.
+        coupleId:
+          type: string
+          format: uuid
+        pactId:
+          type: string
+          format: uuid
+      required:
+      - coupleId
+      - date
+      - doneAt
+      - id
+      - pactId
+      - title
+    PactCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        ownerUserId:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          description: In the couple's time zone.
+        alertLeadMin:
+          enum:
+          - 15
+          - 30
+          - 60
+          type: integer
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type: string
+          format: uuid
+      required:
+      - alertLeadMin
+      - coupleId
+      - id
+      - ownerUserId
+      - time
+      - title
+      - weekdays
+    PactEntry:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        id:
+          type: string
+          format: uuid
+        coupleId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        title:
+          type:
+          - string
+          - 'null'
+          description: Null when hidden from the viewer.
+        isTitleHidden:
+          type: boolean
+        tagSource:
+          enum:
+          - auto
+          - user
+          type: string
+        source:
+          enum:
+          - voice
+          - text
+          - request
+          - pact
+          - todo
+          type: string
+        doneAt:
+          type: string
+          format: date-time
+        weekKey:
+          type: string
+        localDate:
+          type: string
+          format: date
+        date:
+          type: string
+          format: date
+          description: The occurrence's date in the couple's time zone.
+        pactId:
+          type: string
+          format: uuid
+      required:
+      - area
+      - coupleId
+      - date
+      - doneAt
+      - icon
+      - id
+      - isTitleHidden
+      - localDate
+      - minutes
+      - pactId
+      - source
+      - tag
+      - tagSource
+      - title
+      - userId
+      - weekKey
+    PactList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pact'
+      required:
+      - results
+    PactRevisionRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          description: The revision that the caller saw.
+      required:
+      - revision
+    PactTask:
+      type: object
+      properties:
+        area:
+          enum:
+          - chores
+          - parenting
+          - errands
+          - emotional
+          - admin
+          - other
+          type: string
+        tag:
+          enum:
+          - care
+          - rhythm
+          - presence
+          type: string
+        minutes:
+          type: integer
+        icon:
+          enum:
+          - dishes
+          - cooking
+          - laundry
+          - cleaning
+          - bathroom
+          - bed
+          - trash
+          - garden
+          - plants
+          - repair
+          - pet
+          - car
+          - groceries
+          - shopping
+          - parcel
+          - baby
+          - bath
+          - bedtime
+          - school
+          - reading
+          - play
+          - health
+          - call
+          - message
+          - support
+          - gift
+          - celebration
+          - calendar
+          - money
+          - paperwork
+          - research
+          - travel
+          - tech
+          - snow
+          - visit
+          - home
+          - other
+          type: string
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        ownerUserId:
+          type: string
+          format: uuid
+      required:
+      - area
+      - icon
+      - id
+      - minutes
+      - ownerUserId
+      - tag
+      - title
+    PactTerms:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 120
+        ownerUserId:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          description: In the couple's time zone.
+        alertLeadMin:
+          enum:
+          - 15
+          - 30
+          - 60
+          type: integer
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+      required:
+      - alertLeadMin
+      - ownerUserId
+      - time
+      - title
+      - weekdays
     PaginatedEntryList:
       type: object
       required:
@@ -2643,6 +3535,42 @@ components:
         editedAt:
           type: string
           format: date-time
+    PatchedPactEditRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        ownerUserId:
+          type: string
+          format: uuid
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 'ISO weekdays: 1 is Monday.'
+          maxItems: 7
+          minItems: 1
+        time:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          description: In the couple's time zone.
+        alertLeadMin:
+          enum:
+          - 15
+          - 30
+          - 60
+          type: integer
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        revision:
+          type: integer
+          description: The revision that the caller saw.
     PatchedProfileRequest:
       type: object
       properties:

@@ -1,8 +1,8 @@
 import { UPLOAD_TIMEOUT_MS } from '../api/createApiClient';
 
-function buildJsonRequest({ type, resource, recordId, body, enqueuedAt }) {
+function buildJsonRequest({ type, resource, recordId, body, enqueuedAt, createUrl }) {
   const recordUrl = `/${resource}/${recordId}`;
-  if (type === 'create') return { method: 'post', url: `/${resource}`, data: body };
+  if (type === 'create') return { method: 'post', url: createUrl ?? `/${resource}`, data: body };
   if (type === 'delete') return { method: 'delete', url: recordUrl };
   const editedAt = new Date(enqueuedAt).toISOString();
   return { method: 'patch', url: recordUrl, data: { ...body, editedAt } };

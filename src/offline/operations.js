@@ -6,6 +6,7 @@
  * @property {'create' | 'update' | 'delete'} type
  * @property {string} resource First path segment of the route, such as "entries".
  * @property {string} recordId
+ * @property {string} [createUrl] The route of a create, when it is not the resource's own.
  * @property {object} [body] Fields that are sent and displayed.
  * @property {object} [localFields] Fields that are only displayed, until the server responds.
  * @property {object} [baseRecord] The record that an update was made on.

@@ -23,9 +23,9 @@ export function useQueuedWrites(resource) {
 
     return {
       /** Returns the record's id, which is generated unless `fields` has one. */
-      createRecord(fields, { localFields, attachment } = {}) {
+      createRecord(fields, { localFields, attachment, createUrl } = {}) {
         const body = { ...fields, id: fields.id ?? randomUUID() };
-        enqueueWrite('create', body.id, { body, localFields, attachment });
+        enqueueWrite('create', body.id, { body, localFields, attachment, createUrl });
         return body.id;
       },
 

@@ -16,7 +16,7 @@ from evenkeel.core.records import (
 )
 from evenkeel.core.weeks import get_local_date, get_week_key
 from evenkeel.entries.membership import find_couple_for_solo_entry, get_capture_couple
-from evenkeel.entries.models import Entry, TagSource
+from evenkeel.entries.models import Entry, EntrySource, TagSource
 from evenkeel.entries.suggestions import choose_icon, compute_title_digest, suggest_locally
 
 
@@ -98,6 +98,8 @@ def update_entry(
 def delete_entry(*, user: User, entry_id: UUID) -> None:
     if entry := delete_own_record(Entry, user=user, record_id=entry_id):
         _publish_change(entry, user)
+        if entry.source == EntrySource.PACT:  # Its occurrence is open again.
+            _publish_change(entry, user, resource="pacts")
 
 
 def _assign_week(entry: Entry, user: User) -> None:
@@ -108,7 +110,7 @@ def _assign_week(entry: Entry, user: User) -> None:
     entry.couple = entry.couple or find_couple_for_solo_entry(user=user, week_key=entry.week_key)
 
 
-def _publish_change(entry: Entry, user: User) -> None:
+def _publish_change(entry: Entry, user: User, resource: str = "entries") -> None:
     couple = user.active_couple
     viewer_ids = couple.member_ids if couple and couple.id == entry.couple_id else [user.id]
-    publish_event(resource="entries", record_id=entry.id, user_ids=viewer_ids)
+    publish_event(resource=resource, record_id=entry.id, user_ids=viewer_ids)

@@ -50,9 +50,9 @@ export function useEntryWrites() {
   return {
     /**
      * Queues an entry and returns it as displayed. The server fills an omitted `minutes`, `area`
-     * or `tag`; until then the keyword fallback is shown.
+     * or `tag`; until then the keyword fallback is shown. `createUrl` replaces `/entries`.
      */
-    createEntry({ icon, ...fields }) {
+    createEntry({ icon, createUrl, ...fields }) {
       const body = { coupleId: user.coupleId, doneAt: new Date().toISOString(), ...fields };
       const fallback = suggestFromKeywords(body.title);
       const localFields = {
@@ -64,7 +64,7 @@ export function useEntryWrites() {
         isApproximate: body.minutes === undefined,
         ...getCalendarFields(body.doneAt),
       };
-      return { ...body, ...localFields, id: writes.createRecord(body, { localFields }) };
+      return { ...body, ...localFields, id: writes.createRecord(body, { localFields, createUrl }) };
     },
 
     updateEntry(entry, fields) {

@@ -1,3 +1,5 @@
+export { useCompleteOccurrence, usePactAlerts } from './api';
+
 export const pactRoutes = [];
 export const PactsTab = () => null;
 export const PactUnreadCard = () => null;

@@ -1,0 +1,101 @@
+from datetime import UTC
+
+from rest_framework import serializers
+
+from evenkeel.core.serializers import Serializer, WallClockField
+from evenkeel.entries.models import MAX_MINUTES, MAX_TITLE_LENGTH
+from evenkeel.entries.serializers import (
+    EntryFieldsSerializer,
+    EntrySerializer,
+    SuggestionSerializer,
+)
+from evenkeel.pacts.models import ALERT_LEADS_MIN, PactChange, PactStatus
+
+
+class PactTermsSerializer(Serializer):
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    owner_user_id = serializers.UUIDField()
+    weekdays = serializers.ListField(
+        child=serializers.IntegerField(min_value=1, max_value=7),
+        min_length=1,
+        max_length=7,
+        help_text="ISO weekdays: 1 is Monday.",
+    )
+    time = WallClockField(help_text="In the couple's time zone.")
+    alert_lead_min = serializers.ChoiceField(ALERT_LEADS_MIN)
+    minutes = serializers.IntegerField(min_value=1, max_value=MAX_MINUTES, required=False)
+
+    def validate_weekdays(self, weekdays: list[int]) -> list[int]:
+        return sorted(set(weekdays))
+
+
+class PactSerializer(SuggestionSerializer, PactTermsSerializer):
+    id = serializers.UUIDField()
+    couple_id = serializers.UUIDField()
+    status = serializers.ChoiceField(PactStatus.values)
+    revision = serializers.IntegerField()
+    last_change = serializers.ChoiceField(PactChange.values)
+    changed_by = serializers.UUIDField(source="changed_by_id")
+    proposed_by = serializers.UUIDField(source="proposed_by_id")
+    agreed_by = serializers.ListField(child=serializers.UUIDField())
+    agreed_on = serializers.DateField(allow_null=True, help_text="Null if never agreed.")
+    previous_terms = PactTermsSerializer(
+        allow_null=True, help_text="The terms that an open proposal replaces."
+    )
+
+
+class PactListSerializer(Serializer):
+    results = PactSerializer(many=True)
+
+
+class PactCreateSerializer(PactTermsSerializer):
+    id = serializers.UUIDField()
+    couple_id = serializers.UUIDField()
+
+
+class PactRevisionSerializer(Serializer):
+    revision = serializers.IntegerField(help_text="The revision that the caller saw.")
+
+
+class PactEditSerializer(PactTermsSerializer, PactRevisionSerializer):
+    pass
+
+
+class OccurrenceDateSerializer(Serializer):
+    date = serializers.DateField(help_text="The occurrence's date in the couple's time zone.")
+
+
+class PactCompletionCreateSerializer(EntryFieldsSerializer, OccurrenceDateSerializer):
+    id = serializers.UUIDField(help_text="The id of the new entry.")
+    couple_id = serializers.UUIDField()
+    pact_id = serializers.UUIDField()
+
+
+class PactEntrySerializer(EntrySerializer, OccurrenceDateSerializer):
+    pact_id = serializers.UUIDField()
+
+
+class PactCompletionSerializer(Serializer):
+    entry_id = serializers.UUIDField()
+    user_id = serializers.UUIDField()
+
+
+class OccurrenceSerializer(OccurrenceDateSerializer):
+    pact_id = serializers.UUIDField()
+    starts_at = serializers.DateTimeField(default_timezone=UTC)
+    alert_at = serializers.DateTimeField(default_timezone=UTC)
+    owner_user_id = serializers.UUIDField(help_text="The pact's owner, or whoever took this one.")
+    is_skipped = serializers.BooleanField()
+    is_provisional = serializers.BooleanField(help_text="The partner has yet to agree.")
+    completion = PactCompletionSerializer(allow_null=True)
+
+
+class PactTaskSerializer(SuggestionSerializer):
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    owner_user_id = serializers.UUIDField()
+
+
+class OccurrenceListSerializer(Serializer):
+    results = OccurrenceSerializer(many=True)
+    pacts = PactTaskSerializer(many=True)
