@@ -5,6 +5,18 @@ from typing import Any
 from environ import Env
 
 AI_CAPABILITIES = ("tagging", "story_text", "story_image", "date_ideas", "transcription")
+KNOWN_IDENTITY_PROVIDERS = {
+    "apple": {
+        "issuers": ["https://appleid.apple.com"],
+        "jwks_url": "https://appleid.apple.com/auth/keys",
+        "platforms": ["ios"],
+    },
+    "google": {
+        "issuers": ["https://accounts.google.com", "accounts.google.com"],
+        "jwks_url": "https://www.googleapis.com/oauth2/v3/certs",
+        "platforms": ["ios", "android"],
+    },
+}
 
 env = Env()
 
@@ -21,6 +33,20 @@ def read_ai_endpoints() -> dict[str, dict[str, str]]:
                 "api_key": env.str(f"{prefix}_API_KEY", default=""),
             }
     return endpoints
+
+
+def read_identity_providers() -> dict[str, dict[str, Any]]:
+    """Return each provider that has a <PROVIDER>_<PLATFORM>_CLIENT_ID, with its `client_ids`."""
+    providers = {}
+    for name, provider in KNOWN_IDENTITY_PROVIDERS.items():
+        client_ids = {
+            platform: client_id
+            for platform in provider["platforms"]
+            if (client_id := env.str(f"{name}_{platform}_CLIENT_ID".upper(), default=""))
+        }
+        if client_ids:
+            providers[name] = {**provider, "client_ids": client_ids}
+    return providers
 
 
 def build_databases(database_url: str) -> dict[str, Any]:

@@ -3,7 +3,7 @@
 from django.core.exceptions import ImproperlyConfigured
 
 from config.base_settings import *  # noqa: F403
-from config.environment import build_channel_layers, build_databases, env
+from config.environment import build_channel_layers, build_databases, env, read_identity_providers
 from config.log_format import build_logging
 
 SECRET_KEY = env.str("SECRET_KEY")
@@ -45,6 +45,10 @@ EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", default="")
 EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=True)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+IDENTITY_PROVIDERS = read_identity_providers()
+# The class that fetches and caches a provider's signing keys.
+IDENTITY_KEY_CLIENT = "jwt.PyJWKClient"
 
 # The dotted path of a PushGateway class. Without one, no push is sent.
 PUSH_GATEWAY = env.str("PUSH_GATEWAY", default="")

@@ -4,6 +4,7 @@ from config import base_settings
 from config.base_settings import *  # noqa: F403
 from config.environment import build_channel_layers, build_databases, env
 from config.log_format import build_logging
+from dev.identity_issuer import LOCAL_PROVIDERS
 
 SECRET_KEY = "development-only"
 ENCRYPTION_KEYS = ["ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="]
@@ -28,8 +29,10 @@ RATE_LIMIT_STORAGE_URL = REDIS_URL or "memory://"
 RATE_LIMIT_PER_ADDRESS = "100000 per 15 minutes"
 
 MEDIA_ROOT = base_settings.BASE_DIR / "var" / "media"
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+EMAIL_BACKEND = "dev.mailbox.RecordingEmailBackend"
 DEFAULT_FROM_EMAIL = "Evenkeel <hello@example.com>"
 PUSH_GATEWAY = "dev.fake_push.FakePushGateway"
+IDENTITY_PROVIDERS = LOCAL_PROVIDERS
+IDENTITY_KEY_CLIENT = "dev.identity_issuer.LocalKeyClient"
 
 LOGGING = build_logging(formatter_class="logging.Formatter")

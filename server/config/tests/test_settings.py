@@ -9,7 +9,7 @@ from cryptography.fernet import Fernet
 
 from config.base_settings import BASE_DIR
 from config.celery import celery_app
-from config.environment import read_ai_endpoints
+from config.environment import read_ai_endpoints, read_identity_providers
 from config.log_format import RedactingFormatter
 
 # The deployment check connects to none of these addresses.
@@ -54,6 +54,13 @@ def test_only_configured_ai_endpoints_are_present(monkeypatch):
     monkeypatch.setenv("AI_STORY_TEXT_MODEL", "writer")
     expected = {"url": "http://model.invalid/v1", "model": "writer", "api_key": ""}
     assert read_ai_endpoints() == {"story_text": expected}
+
+
+def test_only_identity_providers_with_a_client_id_are_present(monkeypatch):
+    monkeypatch.setenv("GOOGLE_ANDROID_CLIENT_ID", "android-client")
+    providers = read_identity_providers()
+    client_ids = {name: provider["client_ids"] for name, provider in providers.items()}
+    assert client_ids == {"google": {"android": "android-client"}}
 
 
 def test_logged_exception_omits_its_message():

@@ -1,5 +1,8 @@
+from typing import cast
+
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
 
 from evenkeel.accounts.models import Session, User
 from evenkeel.accounts.sessions import find_session
@@ -15,3 +18,7 @@ class BearerAuthentication(TokenAuthentication):
         if session is None:
             raise AuthenticationFailed("The session has ended.", "session_ended")
         return session.user, session
+
+
+def get_request_session(request: Request) -> Session:
+    return cast(Session, request.auth)

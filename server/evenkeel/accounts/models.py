@@ -32,6 +32,11 @@ class PushPlatform(models.TextChoices):
     ANDROID = "android"
 
 
+class IdentityProvider(models.TextChoices):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
 class User(AbstractBaseUser):
     id = models.UUIDField(primary_key=True, default=uuid4)
     email = models.EmailField(unique=True)
@@ -94,6 +99,44 @@ class Session(models.Model):
     push_token = models.CharField(default="", db_index=True)
     push_platform = models.CharField(choices=PushPlatform, default="")
     created_at = models.DateTimeField(default=now)
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
+class PlatformIdentity(models.Model):
+    """A Google or Apple account that opens `user`."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="identities")
+    provider = models.CharField(choices=IdentityProvider)
+    subject = models.CharField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["provider", "subject"], name="one_user_per_identity")
+        ]
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
+class UsedNonce(models.Model):
+    """The nonce of an accepted ID token, kept until the nonce has expired."""
+
+    value = models.CharField(primary_key=True)
+    used_at = models.DateTimeField(default=now, db_index=True)
+
+    def __str__(self) -> str:
+        return self.value
+
+
+class PasswordResetCode(models.Model):
+    """Only a user's newest code is valid. Earlier rows count toward the daily limit."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="reset_codes")
+    code_digest = models.CharField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    created_at = models.DateTimeField(default=now, db_index=True)
 
     def __str__(self) -> str:
         return str(self.id)

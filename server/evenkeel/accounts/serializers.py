@@ -3,11 +3,12 @@ from typing import Any
 from django.contrib.auth.password_validation import validate_password
 from rest_framework import serializers
 
-from evenkeel.accounts.models import BalanceChipStyle, Budget, ReminderTone
-from evenkeel.core.serializers import Serializer, TimezoneField, WallClockField
+from evenkeel.accounts.models import BalanceChipStyle, Budget, IdentityProvider, ReminderTone
+from evenkeel.core.serializers import Serializer, TimezoneField, WallClockField, list_timezone_names
 from evenkeel.couples.serializers import CoupleSerializer
 
 MAX_PASSWORD_LENGTH = 128
+MAX_ID_TOKEN_LENGTH = 4096
 
 
 class AccountEmailField(serializers.EmailField):
@@ -31,15 +32,74 @@ class NewPasswordField(PasswordField):
         self.validators.append(validate_password)
 
 
+class DeviceTimezoneField(serializers.CharField):
+    """The zone that a phone reports. An unknown one becomes UTC, so that sign-up succeeds."""
+
+    def to_internal_value(self, data: Any) -> str:
+        name = super().to_internal_value(data)
+        return name if name in list_timezone_names() else "UTC"
+
+
 class SignupSerializer(Serializer):
     email = AccountEmailField()
     password = NewPasswordField()
-    timezone = TimezoneField(required=False)
+    timezone = DeviceTimezoneField(required=False)
 
 
 class LoginSerializer(Serializer):
     email = AccountEmailField()
     password = PasswordField()
+
+
+class ProviderClientSerializer(Serializer):
+    provider = serializers.ChoiceField(IdentityProvider.values)
+    platform = serializers.CharField(help_text="React Native's `Platform.OS`.")
+    client_id = serializers.CharField()
+
+
+class ProviderClientListSerializer(Serializer):
+    results = ProviderClientSerializer(many=True)
+
+
+class NonceSerializer(Serializer):
+    nonce = serializers.CharField()
+
+
+class PlatformSignInSerializer(Serializer):
+    provider = serializers.ChoiceField(IdentityProvider.values)
+    id_token = serializers.CharField(max_length=MAX_ID_TOKEN_LENGTH)
+    timezone = DeviceTimezoneField(required=False)
+
+
+class ReauthenticationSerializer(Serializer):
+    """Either `password`, or `provider` with an `idToken` that has a fresh nonce."""
+
+    password = PasswordField(required=False)
+    provider = serializers.ChoiceField(IdentityProvider.values, required=False)
+    id_token = serializers.CharField(max_length=MAX_ID_TOKEN_LENGTH, required=False)
+
+    def validate(self, attrs: dict[str, str]) -> dict[str, str]:
+        if "password" not in attrs and not {"provider", "id_token"} <= attrs.keys():
+            message = "Required unless provider and idToken are given."
+            raise serializers.ValidationError({"password": message}, "required")
+        return attrs
+
+
+class PasswordChangeSerializer(ReauthenticationSerializer):
+    new_password = NewPasswordField()
+
+
+class ResetCodeSerializer(Serializer):
+    email = AccountEmailField()
+
+
+class PasswordResetSerializer(ResetCodeSerializer):
+    code = serializers.CharField(max_length=20)
+    new_password = NewPasswordField()
+
+    def validate_code(self, text: str) -> str:
+        """Keep the digits, in ASCII whatever the keyboard's script."""
+        return "".join(str(int(character)) for character in text if character.isdecimal())
 
 
 class ProfileSerializer(Serializer):

@@ -32,5 +32,9 @@ def end_sessions(*, sessions: Iterable[Session]) -> None:
         send_to_sockets(message=message, user_ids=[session.user_id])
 
 
+def end_other_sessions(*, session: Session) -> None:
+    end_sessions(sessions=session.user.sessions.exclude(id=session.id))
+
+
 def _digest_token(token: str) -> str:
     return hashlib.sha256(token.encode(errors="replace")).hexdigest()

@@ -1,10 +1,11 @@
-from typing import Any, cast
+from typing import Any
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from evenkeel.accounts.models import Session, User
+from evenkeel.accounts.authentication import get_request_session
+from evenkeel.accounts.models import User
 from evenkeel.accounts.serializers import (
     LoginSerializer,
     ProfileSerializer,
@@ -13,7 +14,7 @@ from evenkeel.accounts.serializers import (
     UserSerializer,
 )
 from evenkeel.accounts.services import authenticate_user, create_user, update_profile
-from evenkeel.accounts.sessions import end_sessions, start_session
+from evenkeel.accounts.sessions import end_other_sessions, end_sessions, start_session
 from evenkeel.core.rate_limits import RateLimit
 from evenkeel.core.views import ApiView, PublicView
 
@@ -48,7 +49,15 @@ class LoginView(PublicView):
 class LogoutView(ApiView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        end_sessions(sessions=[cast(Session, request.auth)])
+        end_sessions(sessions=[get_request_session(request)])
+        return Response(status=204)
+
+
+class LogoutOthersView(ApiView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """End the caller's other sessions and close their sockets."""
+        end_other_sessions(session=get_request_session(request))
         return Response(status=204)
 
 

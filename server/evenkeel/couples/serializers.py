@@ -1,7 +1,7 @@
 from rest_framework import serializers
 from rest_framework.reverse import reverse
 
-from evenkeel.core.serializers import Serializer, TimezoneField, WeekKeyField
+from evenkeel.core.serializers import Serializer, TimezoneField, WallClockField, WeekKeyField
 from evenkeel.couples.models import Couple
 
 
@@ -29,6 +29,19 @@ class JoinSerializer(Serializer):
 
 class InviteSerializer(Serializer):
     inviter_name = serializers.CharField(source="inviter.display_name")
+
+
+class TimezoneQuerySerializer(Serializer):
+    search = serializers.CharField(max_length=100)
+
+
+class TimezoneSerializer(Serializer):
+    name = serializers.CharField()
+    local_time = WallClockField()
+
+
+class TimezoneListSerializer(Serializer):
+    results = TimezoneSerializer(many=True)
 
 
 class CalendarDaySerializer(Serializer):

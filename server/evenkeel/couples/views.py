@@ -12,6 +12,8 @@ from evenkeel.couples.serializers import (
     CoupleSettingsSerializer,
     InviteSerializer,
     JoinSerializer,
+    TimezoneListSerializer,
+    TimezoneQuerySerializer,
 )
 from evenkeel.couples.services import (
     create_invite,
@@ -19,6 +21,7 @@ from evenkeel.couples.services import (
     join_couple,
     set_couple_timezone,
 )
+from evenkeel.couples.timezones import search_timezones
 
 # A success does not clear the count: one known code would then allow unlimited guesses.
 INVITE_LIMIT = RateLimit("invite", per_account="15 per 15 minutes")
@@ -54,6 +57,15 @@ class CurrentCoupleView(ApiView):
     def patch(self, request: Request) -> Response:
         couple = set_couple_timezone(user=self.user, **self.read_body(CoupleSettingsSerializer))
         return Response(self.serialize(CoupleSerializer, couple))
+
+
+class TimezonesView(ApiView):
+    @extend_schema(parameters=[TimezoneQuerySerializer], responses=TimezoneListSerializer)
+    def get(self, request: Request) -> Response:
+        """Up to 20 time zones that match a city or a part of their name."""
+        query = self.read_query(TimezoneQuerySerializer)
+        timezones = search_timezones(home_timezone=self.user.timezone, **query)
+        return Response(self.serialize(TimezoneListSerializer, {"results": timezones}))
 
 
 class CalendarView(ApiView):

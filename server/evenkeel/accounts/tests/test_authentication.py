@@ -36,10 +36,14 @@ def test_taken_email_is_refused_in_any_case(anonymous_client, solo):
 
 @pytest.mark.parametrize(
     ("name", "value"),
-    [("email", "nobody"), ("password", "x7!kq"), ("password", "password"), ("timezone", "../UTC")],
+    [("email", "nobody"), ("password", "x7!kq"), ("password", "password")],
 )
 def test_invalid_signup_field_is_named(anonymous_client, name, value):
     assert get_invalid_fields(sign_up(anonymous_client, **{name: value})) == {name}
+
+
+def test_unknown_device_timezone_does_not_block_signup(anonymous_client):
+    assert sign_up(anonymous_client, timezone="GMT+05:30").json()["user"]["timezone"] == "UTC"
 
 
 def test_login_ignores_case_and_spaces_in_the_email(anonymous_client, solo):

@@ -59,3 +59,11 @@ async def test_logout_closes_only_that_sessions_socket(owner, owner_client):
         await database_sync_to_async(owner_client.post)("/auth/logout")
         assert await receive_close_code(socket) == 4401
         assert await other_socket.receive_nothing()
+
+
+async def test_logging_others_out_closes_only_their_sockets(owner, owner_client):
+    other_device = await database_sync_to_async(ApiClient)(owner)
+    async with open_socket(owner_client) as socket, open_socket(other_device) as other_socket:
+        await database_sync_to_async(owner_client.post)("/auth/logout-others")
+        assert await receive_close_code(other_socket) == 4401
+        assert await socket.receive_nothing()
