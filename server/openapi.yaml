@@ -59,6 +59,113 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/auth/logout-others:
+    post:
+      operationId: auth_logout_others_create
+      description: End the caller's other sessions and close their sockets.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/nonce:
+    post:
+      operationId: auth_nonce_create
+      description: A nonce for the provider to put into an ID token. It works once,
+        within 10 minutes.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Nonce'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/platform:
+    post:
+      operationId: auth_platform_create
+      description: Sign in with a provider's ID token. The first sign-in creates the
+        account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlatformSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/providers:
+    get:
+      operationId: auth_providers_retrieve
+      description: The configured sign-in providers, with their client id for each
+        platform.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProviderClientList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/reset-code:
+    post:
+      operationId: auth_reset_code_create
+      description: Email a password reset code. The response is the same for an unknown
+        address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/auth/reset-password:
+    post:
+      operationId: auth_reset_password_create
+      description: Set a new password with the emailed code, end every session and
+        start a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/auth/signup:
     post:
       operationId: auth_signup_create
@@ -864,6 +971,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/me/password:
+    post:
+      operationId: me_password_create
+      description: Change or add the caller's password, and sign their other devices
+        out.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/me/providers:
+    get:
+      operationId: me_providers_retrieve
+      description: The providers with which the caller can reauthenticate.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProviderClientList'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1675,6 +1823,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ThankedEntryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/timezones:
+    get:
+      operationId: timezones_retrieve
+      description: Up to 20 time zones that match a city or a part of their name.
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - timezones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimezoneList'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2746,6 +2919,13 @@ components:
       - coupleId
       - id
       - text
+    Nonce:
+      type: object
+      properties:
+        nonce:
+          type: string
+      required:
+      - nonce
     Occurrence:
       type: object
       properties:
@@ -3458,6 +3638,50 @@ components:
       - displayName
       - id
       - interests
+    PasswordChangeRequest:
+      type: object
+      description: Either `password`, or `provider` with an `idToken` that has a fresh
+        nonce.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        newPassword:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - newPassword
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        newPassword:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - code
+      - email
+      - newPassword
     PatchedCoupleSettingsRequest:
       type: object
       properties:
@@ -3637,6 +3861,50 @@ components:
           format: date-time
         done:
           type: boolean
+    PlatformSignInRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        timezone:
+          type: string
+          minLength: 1
+      required:
+      - idToken
+      - provider
+    ProviderClient:
+      type: object
+      properties:
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+        platform:
+          type: string
+          description: React Native's `Platform.OS`.
+        clientId:
+          type: string
+      required:
+      - clientId
+      - platform
+      - provider
+    ProviderClientList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProviderClient'
+      required:
+      - results
     PushTokenRequest:
       type: object
       properties:
@@ -3861,6 +4129,16 @@ components:
             $ref: '#/components/schemas/RequestSuggestion'
       required:
       - results
+    ResetCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     SignIn:
       type: object
       properties:
@@ -4124,6 +4402,26 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ThankedEntry'
+      required:
+      - results
+    Timezone:
+      type: object
+      properties:
+        name:
+          type: string
+        localTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+      - localTime
+      - name
+    TimezoneList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Timezone'
       required:
       - results
     TitlesRequest:
