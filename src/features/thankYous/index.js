@@ -1,3 +1,15 @@
-export const thankYouRoutes = [];
-export const ThankYouSheet = () => null;
-export const ThankEntryButton = () => null;
+import { ThankYouScreen } from './screens/ThankYouScreen';
+import { ThankYousScreen } from './screens/ThankYousScreen';
+
+export { ThankEntryButton } from './components/ThankEntryButton';
+export { ThankYouSheet } from './components/ThankYouSheet';
+
+export const thankYouRoutes = [
+  { name: 'ThankYous', component: ThankYousScreen, presentation: 'page', path: 'thank-yous' },
+  {
+    name: 'ThankYou',
+    component: ThankYouScreen,
+    presentation: 'detail',
+    path: 'thank-yous/:thankYouId',
+  },
+];

@@ -1,0 +1,55 @@
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+import { ThankYousCreateBody, thankYousCreateBodyTextMax } from '../../../api/generated/schemas';
+import { Button, TextField, useIsKeyboardVisible } from '../../../components';
+import { useSchemaForm, validateValues } from '../../../forms';
+import { useCurrentUser } from '../../../session';
+import { useThankYouWrites } from '../api';
+import { usePromptEntries } from '../usePromptEntries';
+import { EntryPrompts } from './EntryPrompts';
+
+const TextSchema = ThankYousCreateBody.pick({ text: true });
+
+export function ThankYouForm({ onSent }) {
+  const { t } = useTranslation('thankYous');
+  const { coupleId } = useCurrentUser();
+  const { sendThankYou } = useThankYouWrites();
+  const promptEntries = usePromptEntries();
+  const findEntry = (entryId) => promptEntries.find(({ id }) => id === entryId);
+
+  const form = useSchemaForm({
+    defaultValues: { text: '', entryId: null },
+    draftKey: `thankYouDraft.${coupleId}`,
+    validate({ text, entryId }) {
+      if (!text.trim() && !findEntry(entryId)) return { text: t('sheet.nothingToSend') };
+      return validateValues(TextSchema, { text });
+    },
+    onSubmit({ text, entryId }) {
+      sendThankYou({ text, entry: findEntry(entryId) });
+      // The form stays mounted while the sheet closes, and a second tap must not send it again.
+      form.resetForm();
+      onSent();
+    },
+  });
+
+  // Above the keyboard there is room for the selected entry only.
+  const visibleEntries = useIsKeyboardVisible()
+    ? promptEntries.filter(({ id }) => id === form.values.entryId)
+    : promptEntries;
+  const hasEntry = Boolean(findEntry(form.values.entryId));
+
+  return (
+    <>
+      <EntryPrompts entries={visibleEntries} {...form.getFieldProps('entryId')} />
+      <TextField
+        label={t('sheet.noteLabel')}
+        placeholder={t(hasEntry ? 'sheet.entryNotePlaceholder' : 'sheet.notePlaceholder')}
+        textVariant="note"
+        multiline
+        characterLimit={thankYousCreateBodyTextMax}
+        {...form.getFieldProps('text')}
+      />
+      <Button icon={Heart} label={t('sheet.send')} onPress={form.submitForm} />
+    </>
+  );
+}

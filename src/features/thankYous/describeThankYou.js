@@ -1,0 +1,21 @@
+import { translate } from '../../i18n';
+
+function getHeadlineKey(thankYou, viewer) {
+  if (thankYou.syncStatus === 'failed') return 'unsent';
+  return thankYou.fromUserId === viewer.id ? 'given' : 'received';
+}
+
+function formatMessage({ text, entry }) {
+  if (text) return translate('thankYous:quote', { text });
+  return entry ? null : translate('thankYous:noNote');
+}
+
+/** The texts that `viewer` reads. `message` is null for a thank-you that only names an entry. */
+export function describeThankYou(thankYou, viewer) {
+  const name = viewer.partner?.displayName;
+  return {
+    headline: translate(`thankYous:${getHeadlineKey(thankYou, viewer)}`, { name }),
+    message: formatMessage(thankYou),
+    entryTitle: thankYou.entry && (thankYou.entry.title ?? translate('entries:hiddenTitle')),
+  };
+}
