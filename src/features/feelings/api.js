@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { useApiMutation, useApiQuery, usePaginatedQuery } from '../../api';
+import { FeelingsListResponse, FeelingsRetrieveResponse } from '../../api/generated/schemas';
+import { useDeviceAdapters } from '../../device';
+import { useRecordsWithQueuedWrites } from '../../offline';
+import { useCurrentUser } from '../../session';
+
+/** Returns `{ query, feelings }`: the timeline, newest first, queued feelings included. */
+export function useFeelings() {
+  const { coupleId } = useCurrentUser();
+  const query = usePaginatedQuery({ url: '/feelings', schema: FeelingsListResponse });
+  const records = useRecordsWithQueuedWrites('feelings', query);
+  const feelings = useMemo(
+    () =>
+      records
+        .filter((feeling) => feeling.coupleId === coupleId || feeling.syncStatus === 'failed')
+        .sort((first, second) => Date.parse(second.postedAt) - Date.parse(first.postedAt)),
+    [records, coupleId],
+  );
+  return { query, feelings };
+}
+
+/** Reads from the timeline, which works offline, and requests only a feeling that is not in it. */
+export function useFeeling(feelingId) {
+  const timeline = useFeelings();
+  const listedFeeling = timeline.feelings.find(({ id }) => id === feelingId);
+  const query = useApiQuery({
+    url: `/feelings/${encodeURIComponent(feelingId)}`,
+    schema: FeelingsRetrieveResponse,
+    enabled: !listedFeeling && !timeline.query.isFetching,
+    // A retained response would stay readable after the feeling is withdrawn.
+    gcTime: 0,
+  });
+  return { query, feeling: listedFeeling ?? (query.error?.status === 404 ? null : query.data) };
+}
+
+/** A mutation of `{ text }` that sets the viewer's reply to the partner's `feeling`. */
+export function useReplyMutation(feeling, { showsErrors } = {}) {
+  const { haptics } = useDeviceAdapters();
+  return useApiMutation({
+    buildRequest: (data) => ({ method: 'put', url: `/feelings/${feeling.id}/reply`, data }),
+    changes: ['feelings'],
+    showsErrors,
+    onSuccess() {
+      haptics.playSuccess();
+    },
+  });
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { FailedSyncActions } from '../../../components';
+import { useCurrentUser } from '../../../session';
+import { useFeelingWrites } from '../useFeelingWrites';
+
+/** Edit and Discard for a `feeling` that the server rejected. */
+export function FailedFeelingActions({ feeling }) {
+  const navigation = useNavigation();
+  const { partner } = useCurrentUser();
+  const { revertToDraft, discardChanges } = useFeelingWrites();
+
+  function editFeeling() {
+    revertToDraft(feeling);
+    navigation.navigate('ExpressFeeling');
+  }
+
+  return (
+    <FailedSyncActions
+      record={feeling}
+      onEdit={partner && editFeeling}
+      onDiscard={() => discardChanges(feeling)}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, ScreenLayout, Sheet } from '../../../components';
+import { useCurrentUser } from '../../../session';
+import { useEmotionGlow } from '../characters/useEmotionGlow';
+import { FeelingDetails } from './FeelingDetails';
+import { QuickReplies } from './QuickReplies';
+import { ReplyForm } from './ReplyForm';
+
+export function PartnerFeelingView({ feeling }) {
+  const { t } = useTranslation('feelings');
+  const navigation = useNavigation();
+  const name = useCurrentUser().partner?.displayName;
+  const glowColor = useEmotionGlow(feeling.emotion);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+  const closeSheet = () => setIsSheetOpen(false);
+
+  const footer = feeling.reply ? (
+    <ButtonRow>
+      <Button variant="tonal" icon={PenLine} label={t('reply.edit')} onPress={openSheet} />
+      <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+    </ButtonRow>
+  ) : (
+    <QuickReplies feeling={feeling} partnerName={name} onWriteOwn={openSheet} />
+  );
+
+  return (
+    <ScreenLayout title={t('detail.partnerTitle', { name })} glowColor={glowColor} footer={footer}>
+      <FeelingDetails feeling={feeling} />
+      <Sheet title={t('reply.sheetTitle', { name })} isOpen={isSheetOpen} onClose={closeSheet}>
+        <ReplyForm feeling={feeling} onSent={closeSheet} />
+      </Sheet>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { FeelingsCreateBody } from '../../api/generated/schemas';
+import { useSchemaForm } from '../../forms';
+import { FEELING_DRAFT_KEY, useFeelingWrites } from './useFeelingWrites';
+
+const FeelingSchema = FeelingsCreateBody.pick({
+  emotion: true,
+  intensity: true,
+  need: true,
+  note: true,
+});
+const DEFAULT_VALUES = { emotion: null, intensity: 3, need: null, note: '' };
+
+/** `useSchemaForm` for a new feeling, with `submitFeeling({ isPrivate })`, which then navigates. */
+export function useFeelingForm() {
+  const navigation = useNavigation();
+  const { createFeeling } = useFeelingWrites();
+  const isPrivateRef = useRef(false);
+
+  const form = useSchemaForm({
+    schema: FeelingSchema,
+    defaultValues: DEFAULT_VALUES,
+    draftKey: FEELING_DRAFT_KEY,
+    onSubmit(values) {
+      const isPrivate = isPrivateRef.current;
+      createFeeling({ ...values, isPrivate });
+      if (values.need === 'hand' && !isPrivate) navigation.navigate('HelpRequestForm');
+      else navigation.goBack();
+    },
+  });
+
+  function submitFeeling({ isPrivate }) {
+    isPrivateRef.current = isPrivate;
+    return form.submitForm();
+  }
+
+  return { ...form, submitFeeling };
+}
