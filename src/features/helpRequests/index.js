@@ -1,5 +1,11 @@
-export const helpRequestRoutes = [];
-export const RequestsTab = () => null;
-export const RequestUnreadCard = () => null;
-export const AcceptedRequestRow = () => null;
-export const useAcceptedRequests = () => [];
+import { HelpRequestFormScreen } from './screens/HelpRequestFormScreen';
+
+export { useAcceptedRequests } from './api';
+export { AcceptedRequestRow } from './components/AcceptedRequestRow';
+export { HelpSection } from './components/HelpSection';
+export { RequestsTab } from './components/RequestsTab';
+export { RequestUnreadCard } from './components/RequestUnreadCard';
+
+export const helpRequestRoutes = [
+  { name: 'HelpRequestForm', component: HelpRequestFormScreen, presentation: 'form' },
+];

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components';
+import { useCurrentUser } from '../../../session';
+import { EntryIcon } from '../../entries';
+import { formatRequestDetail, formatRequestTitle } from '../wording';
+import { CompleteRequestButton } from './RequestActions';
+
+/** `request` is an item of `useAcceptedRequests()`. */
+export function AcceptedRequestRow({ request }) {
+  const { t } = useTranslation('helpRequests');
+  const navigation = useNavigation();
+  const name = useCurrentUser().partner.displayName;
+  return (
+    <ListRow
+      leading={<EntryIcon entry={request} />}
+      title={formatRequestTitle(request)}
+      subtitle={t('forPartner', { name, detail: formatRequestDetail(request) })}
+      onPress={() => navigation.navigate('Plans', { tab: 'requests' })}
+      trailing={<CompleteRequestButton request={request} />}
+    />
+  );
+}
