@@ -2,4 +2,10 @@ export { useApiClient } from './ApiClientContext';
 export { ApiError } from './ApiError';
 export { UPLOAD_TIMEOUT_MS } from './createApiClient';
 export { useApiMutation } from './useApiMutation';
-export { buildQueryKey, loadNextPage, useApiQuery, usePaginatedQuery } from './useApiQuery';
+export {
+  buildQueryKey,
+  loadNextPage,
+  useAllPagesQuery,
+  useApiQuery,
+  usePaginatedQuery,
+} from './useApiQuery';

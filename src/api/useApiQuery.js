@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useScreen } from '../components/ScreenContext';
 import { useApiClient } from './ApiClientContext';
 
@@ -44,6 +45,16 @@ export function usePaginatedQuery({ url, params, schema, dependsOn, ...queryOpti
     select: flattenPages,
     ...queryOptions,
   });
+}
+
+/** Like `usePaginatedQuery`, for a list that is needed whole: it requests every page in turn. */
+export function useAllPagesQuery(options) {
+  const query = usePaginatedQuery(options);
+  const { data, hasNextPage, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage) fetchNextPage({ cancelRefetch: false });
+  }, [data, hasNextPage, fetchNextPage]);
+  return query;
 }
 
 /** Requests the next page of a paginated `query` unless it is fetching or complete. */

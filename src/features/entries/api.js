@@ -1,6 +1,6 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePaginatedQuery } from '../../api';
+import { useAllPagesQuery } from '../../api';
 import { EntriesListResponse } from '../../api/generated/schemas';
 import { getWeekKey, useCalendar } from '../../calendar';
 import { useSnackbar } from '../../components';
@@ -15,15 +15,11 @@ import { sumMinutes } from './sumMinutes';
 
 /** Returns `{ query, entries }`: both partners' entries, newest first, queued ones included. */
 export function useWeekEntries(weekKey) {
-  const query = usePaginatedQuery({
+  const query = useAllPagesQuery({
     url: '/entries',
     params: { weekKey },
     schema: EntriesListResponse,
   });
-  const { data, hasNextPage, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage) fetchNextPage({ cancelRefetch: false });
-  }, [data, hasNextPage, fetchNextPage]);
 
   const records = useRecordsWithQueuedWrites('entries', query);
   const entries = useMemo(

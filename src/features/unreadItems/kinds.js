@@ -48,5 +48,6 @@ export const UNREAD_KINDS = {
 
 /** The `{ name, params }` that an unread item or its push notification opens. */
 export function getUnreadItemRoute({ kind, itemId }) {
-  return UNREAD_KINDS[kind].getRoute(itemId);
+  // A newer server can push a kind that this version of the app does not have.
+  return UNREAD_KINDS[kind]?.getRoute(itemId) ?? { name: 'Home' };
 }
