@@ -1,7 +1,7 @@
+import { audioPlayer } from '../src/device/audioPlayer';
 import { haptics } from '../src/device/haptics';
 import { microphone } from '../src/device/microphone';
 import { network } from '../src/device/network';
-import { audioPlayer } from './standIns/audioPlayer';
 import { biometrics } from './standIns/biometrics';
 import { dateTimePicker } from './standIns/dateTimePicker';
 import { files } from './standIns/files';

@@ -3,7 +3,6 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from django.db.models.fields.files import FieldFile
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
@@ -50,13 +49,13 @@ def get_question(*, viewer: User, local_date: date) -> DailyQuestion:
     return questions[0]
 
 
-def get_answer_audio(*, viewer: User, answer_id: UUID) -> FieldFile:
-    """Return the recording of an answer that `viewer` may read; anything else is a 404."""
+def get_spoken_answer(*, viewer: User, answer_id: UUID) -> Answer:
+    """Return an answer that has audio and that `viewer` may read; anything else is a 404."""
     answer = get_object_or_404(list_couple_records(Answer, viewer=viewer), id=answer_id)
     question = get_question(viewer=viewer, local_date=answer.date)
     if not answer.audio or answer not in (question.own_answer, question.partner_answer):
         raise NotFound
-    return answer.audio
+    return answer
 
 
 def _list_questions(*, viewer: User, last_date: date, day_count: int) -> list[DailyQuestion]:

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 
 from evenkeel.core.media import build_media_response
 from evenkeel.core.views import ApiView
-from evenkeel.questions.selectors import get_answer_audio, get_question, get_question_page
+from evenkeel.questions.selectors import get_question, get_question_page, get_spoken_answer
 from evenkeel.questions.serializers import (
     AnswerSaveSerializer,
     DailyQuestionSerializer,
@@ -60,5 +60,5 @@ class OwnAnswerView(ApiView):
 class AnswerAudioView(ApiView):
     @extend_schema(responses={(200, AUDIO_CONTENT_TYPE): OpenApiTypes.BINARY})
     def get(self, request: Request, pk: UUID) -> HttpResponse:
-        audio = get_answer_audio(viewer=self.user, answer_id=pk)
-        return build_media_response(audio, content_type=AUDIO_CONTENT_TYPE)
+        answer = get_spoken_answer(viewer=self.user, answer_id=pk)
+        return build_media_response(answer.audio, content_type=AUDIO_CONTENT_TYPE)
