@@ -9,3 +9,4 @@ export {
   useApiQuery,
   usePaginatedQuery,
 } from './useApiQuery';
+export { useListedRecord } from './useListedRecord';

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { Chip } from './Chip';
 import { LabeledField } from './LabeledField';
@@ -10,6 +10,7 @@ function toggleValue(values, value) {
 /**
  * Chips for `options` of `{ value, label, icon }`. With `isMultiple`, `value` is an array. With
  * `isOptional`, tapping the selected chip gives null. `columnCount` fills rows with equal chips.
+ * `minOptionWidth` instead makes as many aligned columns as fit at the current text size.
  */
 export function ChoiceGroup({
   label,
@@ -20,14 +21,18 @@ export function ChoiceGroup({
   isMultiple = false,
   isOptional = false,
   columnCount,
+  minOptionWidth,
   ...fieldProps
 }) {
+  const { fontScale } = useWindowDimensions();
+
   function selectOption(optionValue) {
     if (isMultiple) onChange(toggleValue(value, optionValue));
     else onChange(isOptional && optionValue === value ? null : optionValue);
   }
 
   const columnStyle = columnCount && [styles.column, { minWidth: `${100 / columnCount - 3}%` }];
+  const gridStyle = minOptionWidth && [styles.column, { flexBasis: minOptionWidth * fontScale }];
   return (
     <LabeledField label={isLabelHidden ? null : label} {...fieldProps}>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.options}>
@@ -42,7 +47,7 @@ export function ChoiceGroup({
               icon={option.icon}
               isSelected={isSelected}
               onPress={() => selectOption(option.value)}
-              style={columnStyle}
+              style={gridStyle ?? columnStyle}
             />
           );
         })}
