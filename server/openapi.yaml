@@ -315,6 +315,98 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/date-ideas:
+    get:
+      operationId: date_ideas_list
+      description: The latest generation without its dismissed ideas, and the generations
+        left today.
+      tags:
+      - date-ideas
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestIdeas'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/date-ideas/{id}:
+    patch:
+      operationId: date_ideas_partial_update
+      description: Save or dismiss an idea for both partners.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - date-ideas
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDateIdeaEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DateIdea'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/date-ideas/generate:
+    post:
+      operationId: date_ideas_generate_create
+      tags:
+      - date-ideas
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GenerateIdeasRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestIdeas'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/date-ideas/saved:
+    get:
+      operationId: date_ideas_saved_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - date-ideas
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDateIdeaList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/entries:
     get:
       operationId: entries_list
@@ -1596,6 +1688,198 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/stories:
+    get:
+      operationId: stories_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStoryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/stories/{id}:
+    get:
+      operationId: stories_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Story'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: stories_destroy
+      description: Remove the story for the caller. The partner keeps it until they
+        delete it too.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/stories/{id}/image:
+    get:
+      operationId: stories_image_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/stories/{id}/retry:
+    post:
+      operationId: stories_retry_create
+      description: Generate a failed story again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Story'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/stories/{id}/share-image:
+    get:
+      operationId: stories_share_image_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/stories/{id}/thumbnail:
+    get:
+      operationId: stories_thumbnail_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/stories/{id}/visibility:
+    put:
+      operationId: stories_visibility_update
+      description: Set the label that both partners see. It publishes nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoryVisibilityRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Story'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/surprise-cards:
     get:
       operationId: surprise_cards_list
@@ -2187,6 +2471,61 @@ components:
       - ownAnswer
       - partnerAnswer
       - text
+    DateIdea:
+      type: object
+      properties:
+        saved:
+          type: boolean
+        dismissed:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        description:
+          type: string
+        reason:
+          type: string
+        estCost:
+          enum:
+          - low
+          - medium
+          - high
+          type: string
+        setting:
+          enum:
+          - home
+          - out
+          type: string
+        category:
+          enum:
+          - food
+          - drinks
+          - outdoors
+          - active
+          - culture
+          - music
+          - film
+          - games
+          - making
+          - cozy
+          - learning
+          - trip
+          type: string
+        durationMinutes:
+          type: integer
+      required:
+      - category
+      - description
+      - dismissed
+      - durationMinutes
+      - estCost
+      - id
+      - reason
+      - saved
+      - setting
+      - title
     Draw:
       type: object
       properties:
@@ -2554,6 +2893,25 @@ components:
           maxLength: 500
       required:
       - text
+    GenerateIdeasRequest:
+      type: object
+      properties:
+        coupleId:
+          type: string
+          format: uuid
+        budget:
+          enum:
+          - low
+          - medium
+          - high
+          type: string
+        city:
+          type: string
+          maxLength: 100
+      required:
+      - budget
+      - city
+      - coupleId
     Gratitude:
       type: object
       properties:
@@ -2825,6 +3183,18 @@ components:
           maxLength: 500
       required:
       - code
+    LatestIdeas:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DateIdea'
+        generationsLeft:
+          type: integer
+      required:
+      - generationsLeft
+      - results
     LoginRequest:
       type: object
       properties:
@@ -3507,6 +3877,20 @@ components:
       - time
       - title
       - weekdays
+    PaginatedDateIdeaList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DateIdea'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedEntryList:
       type: object
       required:
@@ -3580,6 +3964,20 @@ components:
           - 'null'
         count:
           type: integer
+    PaginatedStoryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Story'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedSurpriseCardList:
       type: object
       required:
@@ -3688,6 +4086,13 @@ components:
         timezone:
           type: string
           minLength: 1
+    PatchedDateIdeaEditRequest:
+      type: object
+      properties:
+        saved:
+          type: boolean
+        dismissed:
+          type: boolean
     PatchedEntryEditRequest:
       type: object
       properties:
@@ -4167,6 +4572,54 @@ components:
       required:
       - email
       - password
+    Story:
+      type: object
+      properties:
+        visibility:
+          enum:
+          - private
+          - shared
+          type: string
+        id:
+          type: string
+          format: uuid
+        weekKey:
+          type: string
+        status:
+          enum:
+          - pending
+          - ready
+          - failed
+          type: string
+        title:
+          type: string
+          description: Empty until the story is ready.
+        text:
+          type: string
+          description: Empty until the story is ready.
+        totalMinutes:
+          type: integer
+        entryCount:
+          type: integer
+      required:
+      - entryCount
+      - id
+      - status
+      - text
+      - title
+      - totalMinutes
+      - visibility
+      - weekKey
+    StoryVisibilityRequest:
+      type: object
+      properties:
+        visibility:
+          enum:
+          - private
+          - shared
+          type: string
+      required:
+      - visibility
     Suggestion:
       type: object
       properties:

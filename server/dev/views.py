@@ -8,6 +8,7 @@ from dev.demo.build import DEMO_TIMEZONE, build_demo_couple
 from evenkeel.accounts.views import build_sign_in_body
 from evenkeel.core.serializers import Serializer, TimezoneField
 from evenkeel.core.views import PublicView
+from evenkeel.stories.tasks import dispatch_due_stories
 
 
 class DemoCoupleCreateSerializer(Serializer):
@@ -25,3 +26,11 @@ class DemoCouplesView(PublicView):
             "sam": build_sign_in_body(request, demo.sam),
         }
         return Response(sign_ins, status=201)
+
+
+class StoryRunsView(PublicView):
+    @extend_schema(exclude=True)
+    def post(self, request: Request) -> Response:
+        """Start the story job now, as beat does every minute."""
+        dispatch_due_stories.delay()
+        return Response(status=204)

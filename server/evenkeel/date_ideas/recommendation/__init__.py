@@ -1,6 +1,5 @@
 """Date ideas for a couple, from a self-hosted model or the built-in catalog."""
 
-from evenkeel.date_ideas.recommendation.gazetteer import load_gazetteer
 from evenkeel.date_ideas.recommendation.ideas import (
     Category,
     Cost,
@@ -8,7 +7,7 @@ from evenkeel.date_ideas.recommendation.ideas import (
     RecommendedIdea,
     Setting,
 )
-from evenkeel.date_ideas.recommendation.recommender import recommend_date_ideas
+from evenkeel.date_ideas.recommendation.recommender import load_recommender, recommend_date_ideas
 
 __all__ = [
     "Category",
@@ -16,6 +15,6 @@ __all__ = [
     "Partner",
     "RecommendedIdea",
     "Setting",
-    "load_gazetteer",
+    "load_recommender",
     "recommend_date_ideas",
 ]

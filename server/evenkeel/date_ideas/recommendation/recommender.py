@@ -6,6 +6,7 @@ from datetime import date
 
 from evenkeel.ai.remote import RemoteModelError, get_endpoint
 from evenkeel.date_ideas.recommendation.catalog import CandidateIdea, load_catalog
+from evenkeel.date_ideas.recommendation.gazetteer import load_gazetteer
 from evenkeel.date_ideas.recommendation.ideas import Cost, Partner, RecommendedIdea
 from evenkeel.date_ideas.recommendation.interests import build_profile
 from evenkeel.date_ideas.recommendation.location import resolve_location
@@ -14,6 +15,12 @@ from evenkeel.date_ideas.recommendation.reasons import write_reason
 from evenkeel.date_ideas.recommendation.remote_ideas import request_ideas
 
 logger = logging.getLogger(__name__)
+
+
+def load_recommender() -> None:
+    """Load the catalog and the gazetteer now, so that the first request does not wait."""
+    load_catalog()
+    load_gazetteer()
 
 
 def recommend_date_ideas(
