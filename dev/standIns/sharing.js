@@ -16,5 +16,6 @@ export const sharing = {
       ? [createElement('img', { src: url, alt: name, style: 'width:100%' })]
       : [];
     await showSystemDialog({ title: DIALOG_TITLE, content: [...images, link] });
+    return true;
   },
 };

@@ -8,11 +8,13 @@ export const sharing = {
 
   shareText: (message) => Share.share({ message }),
 
-  /** Opens the share sheet with the ArrayBuffer `content` as a file. */
+  /** Shares the ArrayBuffer `content` as a file. Only iOS reports a cancellation, as false. */
   async shareFile({ name, type, content }) {
     const uri = await files.writeCacheFile({ name, type, content });
+    if (Platform.OS === 'ios')
+      return (await Share.share({ url: uri })).action === Share.sharedAction;
     // On Android, React Native's Share drops `url`.
-    if (Platform.OS === 'android') await shareAsync(uri, { mimeType: type });
-    else await Share.share({ url: uri });
+    await shareAsync(uri, { mimeType: type });
+    return true;
   },
 };

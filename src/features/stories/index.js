@@ -1,1 +1,7 @@
-export const storyRoutes = [];
+import { StoriesScreen } from './screens/StoriesScreen';
+import { StoryScreen } from './screens/StoryScreen';
+
+export const storyRoutes = [
+  { name: 'Stories', component: StoriesScreen, presentation: 'page', path: 'stories' },
+  { name: 'Story', component: StoryScreen, presentation: 'detail', path: 'stories/:storyId' },
+];
