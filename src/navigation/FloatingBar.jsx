@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Heart from 'lucide-react-native/icons/heart';
