@@ -5,6 +5,7 @@ import { translate } from './index';
 
 const RELATIVE_DAY_KEYS = { '-1': 'days.yesterday', 0: 'days.today', 1: 'days.tomorrow' };
 const MONTH_AND_DAY = { month: 'short', day: 'numeric' };
+const MAX_SHORT_NAME_LENGTH = 14;
 
 /** 80 → "1 h 20 min". */
 export function formatMinuteCount(minuteCount) {
@@ -61,4 +62,11 @@ export function formatDayRange({ firstDate, lastDate }) {
     .formatToParts(last)
     .map(({ type, value }) => (type === 'day' ? `${first.getDate()}–${value}` : value))
     .join('');
+}
+
+/** `name` at a length that fits a button or a sentence: whole, its first word, or cut short. */
+export function formatShortName(name) {
+  const fitsLength = (text) => [...text].length <= MAX_SHORT_NAME_LENGTH;
+  const truncatedName = `${[...name].slice(0, MAX_SHORT_NAME_LENGTH - 1).join('')}…`;
+  return [name, name.split(' ')[0]].find(fitsLength) ?? truncatedName;
 }

@@ -10,23 +10,30 @@ from statistics import median_low, multimode
 from django.utils.text import capfirst
 
 from evenkeel.accounts.models import User
-from evenkeel.ai.tagging import Area, Tag, classify_titles_locally, normalize_title
+from evenkeel.ai.tagging import Area, Tag, classify_titles_locally, load_task_kinds, normalize_title
+from evenkeel.ai.tagging.sensitive_titles import is_sensitive_title
 from evenkeel.ai.tagging.words import split_words
 from evenkeel.core.weeks import get_week_key, shift_week_key
 from evenkeel.couples.models import Couple
 from evenkeel.entries.frequent_tasks import FrequentTask, list_frequent_tasks
 from evenkeel.entries.models import Entry
-from evenkeel.entries.repeats import STARTER_TASKS
 from evenkeel.entries.suggestions import compute_title_digest, suggest_locally
 from evenkeel.help_requests.models import RequestStatus
 from evenkeel.help_requests.selectors import list_unexpired_requests
 from evenkeel.help_requests.windows import Window, choose_window
 from evenkeel.help_requests.wording import parse_task
-from evenkeel.stories.generation.summary import is_sensitive_title
 
 SUGGESTION_COUNT = 5
 CANDIDATE_COUNT = 20
 MIN_USUAL_HOUR_SAMPLE_SIZE = 3
+STARTER_PHRASES = (
+    "do the dishes",
+    "cook dinner",
+    "do a load of laundry",
+    "get the groceries",
+    "vacuum the floors",
+    "take out the trash",
+)
 FIRST_PERSON_WORDS = frozenset({"me", "my", "myself"})
 
 
@@ -65,7 +72,7 @@ def suggest_requests(*, user: User, is_offer: bool = False) -> list[RequestSugge
     frequent_tasks = list_frequent_tasks(user_id=owner.id, couple=couple, limit=CANDIDATE_COUNT)
     candidates = [
         task
-        for task in (*_rank_tasks(frequent_tasks, activity), *STARTER_TASKS)
+        for task in (*_rank_tasks(frequent_tasks, activity), *_list_starter_tasks())
         if excluded_words.isdisjoint(split_words(task.title))
     ]
     return [
@@ -123,6 +130,15 @@ def _rank_tasks(tasks: list[FrequentTask], activity: RecentActivity) -> list[Fre
         ),
         reverse=True,
     )
+
+
+def _list_starter_tasks() -> list[FrequentTask]:
+    kind_by_phrase = {kind.request_phrase: kind for kind in load_task_kinds()}
+    kinds = (kind_by_phrase[phrase] for phrase in STARTER_PHRASES)
+    return [
+        FrequentTask(kind.request_phrase, kind.minutes, kind.area, kind.tag, kind.icon)
+        for kind in kinds
+    ]
 
 
 def _select_available_tasks(

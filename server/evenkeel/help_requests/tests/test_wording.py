@@ -8,6 +8,7 @@ from evenkeel.help_requests.wording import ParsedTask, build_entry_title, parse_
     [
         ("Cook dinner", "cook dinner", None),
         ("  DISHES  ", "do the dishes", None),
+        ("car insurance", "take care of the car insurance", None),
         ("Could you please walk the dog tonight?", "walk the dog", "tonight"),
         ("would you mind folding the laundry", "fold the laundry", None),
         ("call the plumber tomorrow, thanks!", "call the plumber", "tomorrow"),
@@ -23,6 +24,14 @@ def test_typed_task_becomes_a_phrase_and_a_window(task, expected_phrase, expecte
 )
 def test_statement_has_no_phrase(task):
     assert parse_task(task).phrase == ""
+
+
+def test_longer_text_without_a_known_verb_has_no_phrase():
+    assert parse_task("lavar los platos").phrase == ""
+
+
+def test_day_that_belongs_to_the_task_is_not_its_window():
+    assert parse_task("pack lunch for tomorrow").window is None
 
 
 @pytest.mark.parametrize(

@@ -5,14 +5,14 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from evenkeel.ai.tagging import TaskIcon, classify_titles_locally, normalize_title
-from evenkeel.stories.generation.past_phrase import build_past_phrase
+from evenkeel.ai.tagging.past_phrase import build_past_phrase
+from evenkeel.ai.tagging.sensitive_titles import is_sensitive_title
 from evenkeel.stories.generation.rotation import select_for_week
 from evenkeel.stories.generation.summary import (
     Commitment,
     WeekEntry,
     WeekSummary,
     is_emotional_support,
-    is_sensitive_title,
 )
 from evenkeel.stories.generation.templates import load_topics
 

@@ -4,8 +4,8 @@ from collections import Counter
 from dataclasses import dataclass
 
 from evenkeel.ai.tagging import Area, TaskIcon
+from evenkeel.ai.tagging.past_phrase import find_definite_object
 from evenkeel.stories.generation.highlights import Highlights, Mention
-from evenkeel.stories.generation.past_phrase import find_definite_object
 from evenkeel.stories.generation.rotation import select_for_week
 from evenkeel.stories.generation.summary import WeekSummary, is_emotional_support
 from evenkeel.stories.generation.templates import (

@@ -5,22 +5,13 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from evenkeel.ai.tagging import Area, TaskIcon
-from evenkeel.ai.tagging.words import split_words
+from evenkeel.ai.tagging.sensitive_titles import is_sensitive_title
 
-# A story is lighthearted and made for sharing, so it treats a title with one of these as hidden.
-_SENSITIVE_WORDS = frozenset(
-    {"funeral", "memorial", "burial", "cremation", "grave", "death", "died", "hospice", "hospital"}
-    | {"cancer", "chemo", "surgery", "miscarriage", "ivf", "therapy", "therapist", "divorce"}
-)
 _MAX_NAME_WORD_COUNT = 3
 
 
 def is_emotional_support(area: Area, icon: TaskIcon) -> bool:
     return area == Area.EMOTIONAL or icon == TaskIcon.SUPPORT
-
-
-def is_sensitive_title(title: str) -> bool:
-    return not _SENSITIVE_WORDS.isdisjoint(split_words(title))
 
 
 @dataclass(frozen=True, kw_only=True)

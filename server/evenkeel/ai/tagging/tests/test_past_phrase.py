@@ -1,6 +1,6 @@
 import pytest
 
-from evenkeel.stories.generation.past_phrase import build_past_phrase, find_definite_object
+from evenkeel.ai.tagging.past_phrase import build_past_phrase, find_definite_object
 
 
 @pytest.mark.parametrize(

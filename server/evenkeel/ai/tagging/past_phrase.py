@@ -5,13 +5,10 @@ import unicodedata
 from collections import Counter
 from functools import cache
 
-from evenkeel.ai.tagging import (
-    TaskKind,
-    build_request_phrase,
-    classify_titles_locally,
-    load_corpus_phrases,
-)
+from evenkeel.ai.tagging.corpus import TaskKind, load_corpus_phrases
 from evenkeel.ai.tagging.lexicon import find_terms, load_verbs_by_class
+from evenkeel.ai.tagging.local import classify_titles_locally
+from evenkeel.ai.tagging.request_phrase import build_request_phrase
 from evenkeel.ai.tagging.verbs import find_base_form, is_past_form
 from evenkeel.ai.tagging.words import ARTICLES, split_words, stem_word
 
