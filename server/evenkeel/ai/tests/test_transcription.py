@@ -10,8 +10,9 @@ from evenkeel.ai.tests.speech import (
     encode_recording,
     synthesize_sentences,
     synthesize_speech,
+    transcribe_samples,
 )
-from evenkeel.ai.tests.word_error_rate import compute_word_error_rate, normalize_transcript
+from evenkeel.ai.tests.word_error_rate import compute_word_error_rate
 from evenkeel.ai.transcription import AudioTooLongError, InvalidAudioError, transcribe_audio
 from evenkeel.ai.transcription.segmentation import count_samples
 
@@ -28,11 +29,6 @@ def transcription_server(model_server):
     model_server.configure_endpoint("transcription")
     model_server.respond_with_transcript("Remote transcript.")
     return model_server
-
-
-def transcribe_samples(samples, *, hint_phrases=(), container_format="wav"):
-    audio = encode_recording(samples, container_format=container_format)
-    return normalize_transcript(transcribe_audio(audio, hint_phrases=hint_phrases))
 
 
 @pytest.mark.parametrize("container_format", CODEC_BY_CONTAINER)

@@ -22,7 +22,7 @@ def spell_number(number):
 def normalize_transcript(text):
     text = re.sub(r"\$(\d+)", r"\1 dollars", text.lower())
     text = re.sub(r"\d+", lambda match: f" {spell_number(int(match[0]))} ", text)
-    text = re.sub(r"\ba hundred\b", "one hundred", text)
+    text = re.sub(r"\ba hundred\b", "one hundred", text).replace("hundred and ", "hundred ")
     return " ".join(re.findall(r"\w+", re.sub(r"['’]", "", text)))
 
 

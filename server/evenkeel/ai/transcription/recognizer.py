@@ -6,13 +6,12 @@ from functools import cache
 import numpy as np
 from moonshine_voice import get_model_path
 
-from evenkeel.ai.tagging import load_corpus_phrases
 from evenkeel.ai.transcription.acoustic_model import AcousticModel
 from evenkeel.ai.transcription.audio import RECOGNITION_SAMPLE_RATE, Samples
 from evenkeel.ai.transcription.beam_search import BeamSearch
-from evenkeel.ai.transcription.language_model import HouseholdBias, TrigramModel
+from evenkeel.ai.transcription.bias import HouseholdBias, WordScorer
+from evenkeel.ai.transcription.household_vocabulary import build_household_vocabulary
 from evenkeel.ai.transcription.segmentation import SpeechDetector, count_samples, split_at_pauses
-from evenkeel.ai.transcription.spoken_phrases import build_spoken_phrases
 from evenkeel.ai.transcription.tokenizer import Tokenizer
 
 MODEL_NAME = "tiny-en"
@@ -29,7 +28,7 @@ class Recognizer:
         self._detector = SpeechDetector(model_directory)
         self._acoustic_model = AcousticModel(model_directory)
         self._tokenizer = Tokenizer(model_directory / "tokenizer.bin")
-        self._corpus_model = TrigramModel(build_spoken_phrases(load_corpus_phrases()))
+        self._household_scorer = WordScorer(build_household_vocabulary())
 
     def extract_speech(self, samples: Samples) -> Samples:
         return self._detector.extract_speech(samples)
@@ -37,16 +36,21 @@ class Recognizer:
     def transcribe_speech(self, speech: Samples, *, hint_phrases: Sequence[str] | None) -> str:
         bias = None
         if hint_phrases is not None:
-            bias = HouseholdBias(corpus_model=self._corpus_model, hint_phrases=hint_phrases)
-        texts = [self._transcribe_chunk(chunk, bias=bias) for chunk in split_at_pauses(speech)]
+            bias = HouseholdBias(scorer=self._household_scorer, hint_phrases=hint_phrases)
+        texts = [
+            self._transcribe_chunk(chunk, bias=bias, is_first_chunk=index == 0)
+            for index, chunk in enumerate(split_at_pauses(speech))
+        ]
         return " ".join(text for text in texts if text)
 
-    def _transcribe_chunk(self, chunk: Samples, *, bias: HouseholdBias | None) -> str:
+    def _transcribe_chunk(
+        self, chunk: Samples, *, bias: HouseholdBias | None, is_first_chunk: bool
+    ) -> str:
         samples = np.pad(chunk, count_samples(CHUNK_PADDING_SECONDS))
         max_token_count = round(len(samples) / RECOGNITION_SAMPLE_RATE * MAX_TOKENS_PER_SECOND)
         decoder = self._acoustic_model.create_decoder(samples)
         search = BeamSearch(decoder=decoder, tokenizer=self._tokenizer, bias=bias)
-        return search.find_best_text(max_token_count=max_token_count)
+        return search.find_best_text(max_token_count=max_token_count, is_first_chunk=is_first_chunk)
 
 
 @cache

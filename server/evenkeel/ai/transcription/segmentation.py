@@ -8,7 +8,8 @@ from moonshine_voice.transcriber import Transcriber
 
 from evenkeel.ai.transcription.audio import RECOGNITION_SAMPLE_RATE, Samples
 
-SEGMENT_MARGIN_SECONDS = 0.2
+# The detector's segments can omit a softly spoken first or last word.
+SEGMENT_MARGIN_SECONDS = 1.0
 PEAK_PERCENTILE = 99.5  # Below 100, so that a tap on the microphone is not the peak.
 TARGET_PEAK_AMPLITUDE = 0.4
 MAX_GAIN = 100
@@ -65,7 +66,8 @@ def _normalize_gain(samples: Samples) -> Samples:
     """Amplify a quiet recording. The detector misses quiet speech that the model can decode."""
     peak_amplitude = float(np.percentile(np.abs(samples), PEAK_PERCENTILE))
     gain = TARGET_PEAK_AMPLITUDE / max(peak_amplitude, TARGET_PEAK_AMPLITUDE / MAX_GAIN)
-    return np.clip(samples * np.float32(gain), -1, 1)
+    amplified_samples: Samples = np.clip(samples * np.float32(gain), -1, 1)
+    return amplified_samples
 
 
 def _find_quietest_index(samples: Samples) -> int:
