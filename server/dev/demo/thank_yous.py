@@ -7,7 +7,7 @@ from evenkeel.thank_yous.models import ThankYou
 
 # Each title is a one-off entry of an earlier week.
 TEXT_BY_ENTRY_TITLE = {
-    "Cleaned the oven": "I didn’t know it had a light in it.",
+    "Cleaned the oven": "Four years, and I never knew it had a light in it.",
     "Fixed the leaky faucet": "The silence is beautiful.",
     "Took the dog to the vet": "",
     "Planned Mia’s birthday party": "She’ll remember that day for years. So will I.",

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useApiMutation, useApiQuery, usePaginatedQuery } from '../../api';
+import { useApiMutation, useListedRecord, usePaginatedQuery } from '../../api';
 import { FeelingsListResponse, FeelingsRetrieveResponse } from '../../api/generated/schemas';
 import { useDeviceAdapters } from '../../device';
 import { useRecordsWithQueuedWrites } from '../../offline';
@@ -20,18 +20,16 @@ export function useFeelings() {
   return { query, feelings };
 }
 
-/** Reads from the timeline, which works offline, and requests only a feeling that is not in it. */
+/** Returns `{ query, record }`. */
 export function useFeeling(feelingId) {
-  const timeline = useFeelings();
-  const listedFeeling = timeline.feelings.find(({ id }) => id === feelingId);
-  const query = useApiQuery({
-    url: `/feelings/${encodeURIComponent(feelingId)}`,
+  const { query, feelings } = useFeelings();
+  return useListedRecord({
+    resource: 'feelings',
+    recordId: feelingId,
     schema: FeelingsRetrieveResponse,
-    enabled: !listedFeeling && !timeline.query.isFetching,
-    // A retained response would stay readable after the feeling is withdrawn.
-    gcTime: 0,
+    listQuery: query,
+    records: feelings,
   });
-  return { query, feeling: listedFeeling ?? (query.error?.status === 404 ? null : query.data) };
 }
 
 /** A mutation of `{ text }` that sets the viewer's reply to the partner's `feeling`. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery, usePaginatedQuery } from '../../api';
+import { useApiQuery, useListedRecord, usePaginatedQuery } from '../../api';
 import {
   ThankedEntriesListResponse,
   ThankYousListResponse,
@@ -26,15 +26,16 @@ export function useThankYous() {
   return { query, thankYous };
 }
 
-/** Reads from the list, which works offline, and requests only a thank-you that is not in it. */
+/** Returns `{ query, record }`. */
 export function useThankYou(thankYouId) {
-  const listedThankYou = useThankYous().thankYous.find(({ id }) => id === thankYouId);
-  const query = useApiQuery({
-    url: `/thank-yous/${encodeURIComponent(thankYouId)}`,
+  const { query, thankYous } = useThankYous();
+  return useListedRecord({
+    resource: 'thank-yous',
+    recordId: thankYouId,
     schema: ThankYousRetrieveResponse,
-    enabled: !listedThankYou,
+    listQuery: query,
+    records: thankYous,
   });
-  return { query, thankYou: listedThankYou ?? (query.error?.status === 404 ? null : query.data) };
 }
 
 function selectResults({ results }) {

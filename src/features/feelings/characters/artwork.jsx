@@ -73,11 +73,8 @@ export const CHARACTERS = {
     bodyPath: 'M47 27C73 27 94 44 94 66C94 85 76 91 49 91C22 91 5 85 5 66C5 44 22 27 47 27Z',
     features: (
       <>
-        <Pair x={49} y={56} offset={15}>
-          <Path d="M-4.5 0A4.5 4.5 0 0 0 4.5 0Z" fill={fills.ink} />
-          <Stroke d="M-7 0H7" />
-          <Stroke d="M-5 8.5q5 3 10 0" color="#9D92CE" width={2.2} />
-        </Pair>
+        <Stroke d="M27 57q7 3 14-3M71 57q-7 3-14-3" />
+        <Stroke d="M30 64q6 1 10-2M68 64q-6 1-10-2" color="#9D92CE" width={2.2} />
         <Ellipse cx="49" cy="73" rx="5" ry="6" fill={fills.ink} />
         <Ellipse cx="49" cy="76" rx="2.8" ry="2" fill="#FF8FA8" />
         <Stroke d="M69 18h7l-7 8h7" color="#9D8CE0" width={2.6} />

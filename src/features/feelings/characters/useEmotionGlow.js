@@ -2,7 +2,7 @@ import { interpolateColor } from 'react-native-reanimated';
 import { useAppTheme } from '../../../theme';
 import { CHARACTERS } from './artwork';
 
-const LIGHT_GLOW_STRENGTH = 0.3;
+const LIGHT_GLOW_STRENGTH = 0.34;
 const DARK_GLOW_STRENGTH = 0.22;
 
 /** The screen's background tinted with the color of `emotion`, or violet while that is null. */

@@ -18,24 +18,29 @@ import { NEEDS } from '../vocabulary';
 import { EmotionPicker } from './EmotionPicker';
 import { IntensityPicker } from './IntensityPicker';
 
-/** Returns a ScrollView ref that keeps the field being typed in, or an invalid one, in view. */
+/** Returns ScrollView props that keep the note above the keyboard and an invalid field in view. */
 function useScrollToActiveField({ emotion: emotionError, note: noteError }) {
-  const scrollView = useRef(null);
+  const ref = useRef(null);
   const isKeyboardVisible = useIsKeyboardVisible();
+
+  function scrollToActiveNote() {
+    if (isKeyboardVisible || noteError) ref.current?.scrollToEnd();
+  }
+
+  useEffect(scrollToActiveNote, [isKeyboardVisible, noteError]);
   useEffect(() => {
-    if (isKeyboardVisible || noteError) scrollView.current.scrollToEnd();
-  }, [isKeyboardVisible, noteError]);
-  useEffect(() => {
-    if (emotionError) scrollView.current.scrollTo({ y: 0 });
+    if (emotionError) ref.current.scrollTo({ y: 0 });
   }, [emotionError]);
-  return scrollView;
+
+  // On Android, the view is resized after the keyboard event.
+  return { ref, onLayout: scrollToActiveNote };
 }
 
 export function FeelingForm() {
   const { t } = useTranslation('feelings');
   const { partner } = useCurrentUser();
   const { values, fieldErrors, getFieldProps, submitFeeling } = useFeelingForm();
-  const scrollView = useScrollToActiveField(fieldErrors);
+  const scrollProps = useScrollToActiveField(fieldErrors);
   const glowColor = useEmotionGlow(values.emotion);
   const notePlaceholder = values.emotion
     ? t('form.emotionNotePlaceholder', { emotion: t(`emotions.${values.emotion}.adjective`) })
@@ -62,7 +67,7 @@ export function FeelingForm() {
       isScrollable={false}
       footer={footer}
     >
-      <ScrollContent ref={scrollView}>
+      <ScrollContent {...scrollProps}>
         <AppText role="heading" variant="headline">
           {t('form.heading')}
         </AppText>
@@ -71,7 +76,7 @@ export function FeelingForm() {
         <ChoiceGroup
           label={t('form.needLabel')}
           options={NEEDS.map((need) => ({ value: need, label: t(`needs.${need}.label`) }))}
-          columnCount={3}
+          minOptionWidth={96}
           isOptional
           {...getFieldProps('need')}
         />

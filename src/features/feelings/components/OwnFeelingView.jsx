@@ -31,10 +31,16 @@ function OwnFeelingActions({ feeling }) {
   const { partner } = useCurrentUser();
   const { shareFeeling, withdrawFeeling } = useFeelingWrites();
 
+  // Share and Withdraw have the same position, so a double tap must not reach the other one.
+  function changeVisibility(writeChange) {
+    navigation.goBack();
+    writeChange(feeling);
+  }
+
   if (feeling.syncStatus === 'failed') return <FailedFeelingActions feeling={feeling} />;
   if (feeling.isPrivate) {
     const label = t('share', { name: partner?.displayName });
-    return <Button icon={Send} label={label} onPress={() => shareFeeling(feeling)} />;
+    return <Button icon={Send} label={label} onPress={() => changeVisibility(shareFeeling)} />;
   }
   return (
     <ButtonRow>
@@ -42,7 +48,7 @@ function OwnFeelingActions({ feeling }) {
         variant="tonal"
         icon={EyeOff}
         label={t('detail.withdraw')}
-        onPress={() => withdrawFeeling(feeling)}
+        onPress={() => changeVisibility(withdrawFeeling)}
       />
       {feeling.need === 'hand' && (
         <Button

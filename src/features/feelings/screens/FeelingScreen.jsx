@@ -10,7 +10,7 @@ import { PartnerFeelingView } from '../components/PartnerFeelingView';
 export function FeelingScreen({ route }) {
   const { t } = useTranslation('feelings');
   const user = useCurrentUser();
-  const { query, feeling } = useFeeling(route.params.feelingId);
+  const { query, record: feeling } = useFeeling(route.params.feelingId);
   useMarkSeen({ itemId: feeling?.id });
 
   if (!feeling) {

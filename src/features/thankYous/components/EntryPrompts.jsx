@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
-import { AppText, Card, HorizontalScroll, LabeledField } from '../../../components';
+import { AppText, HorizontalScroll, LabeledField, ScalePressable } from '../../../components';
 import { formatDayName } from '../../../i18n/formatters';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { EntryIcon } from '../../entries';
@@ -15,12 +15,15 @@ function EntryPrompt({ entry, isSelected, onPress }) {
   const { todayDate } = useCalendar();
   const borderColor = isSelected ? colors.presence : colors.border;
   return (
-    <Card
+    <ScalePressable
       role="radio"
       aria-checked={isSelected}
       aria-label={entry.title}
       onPress={onPress}
-      style={[styles.prompt, { width: PROMPT_WIDTH * fontScale, borderColor }]}
+      style={[
+        styles.prompt,
+        { width: PROMPT_WIDTH * fontScale, backgroundColor: colors.surface, borderColor },
+      ]}
     >
       <View style={styles.icons}>
         <EntryIcon entry={entry} size={36} />
@@ -34,7 +37,7 @@ function EntryPrompt({ entry, isSelected, onPress }) {
           {formatDayName(entry.localDate, todayDate)}
         </AppText>
       </View>
-    </Card>
+    </ScalePressable>
   );
 }
 
@@ -64,7 +67,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderWidth: 1.5,
     borderRadius: radii.control,
-    boxShadow: 'none',
   },
   icons: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -32,18 +32,19 @@ export function ThankYouForm({ onSent }) {
     },
   });
 
-  // Above the keyboard there is room for the selected entry only.
-  const visibleEntries = useIsKeyboardVisible()
-    ? promptEntries.filter(({ id }) => id === form.values.entryId)
-    : promptEntries;
-  const hasEntry = Boolean(findEntry(form.values.entryId));
+  // On a small phone, only the note and the button fit above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const selectedEntry = findEntry(form.values.entryId);
 
   return (
     <>
-      <EntryPrompts entries={visibleEntries} {...form.getFieldProps('entryId')} />
+      {!isKeyboardVisible && (
+        <EntryPrompts entries={promptEntries} {...form.getFieldProps('entryId')} />
+      )}
       <TextField
         label={t('sheet.noteLabel')}
-        placeholder={t(hasEntry ? 'sheet.entryNotePlaceholder' : 'sheet.notePlaceholder')}
+        hint={isKeyboardVisible && selectedEntry?.title}
+        placeholder={t(selectedEntry ? 'sheet.entryNotePlaceholder' : 'sheet.notePlaceholder')}
         textVariant="note"
         multiline
         characterLimit={thankYousCreateBodyTextMax}

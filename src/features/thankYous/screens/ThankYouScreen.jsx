@@ -13,7 +13,7 @@ export function ThankYouScreen({ navigation, route }) {
   const { t } = useTranslation('thankYous');
   const user = useCurrentUser();
   const { thankYouId } = route.params;
-  const { query, thankYou } = useThankYou(thankYouId);
+  const { query, record: thankYou } = useThankYou(thankYouId);
   const { deleteThankYouWithUndo } = useThankYouWrites();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useMarkSeen({ itemId: thankYou?.id });

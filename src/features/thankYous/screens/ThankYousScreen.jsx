@@ -20,7 +20,7 @@ export function ThankYousScreen() {
   const { partner } = useCurrentUser();
   const { query, thankYous } = useThankYous();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  useMarkSeen({ kinds: ['thank_you'] });
+  useMarkSeen({ kinds: query.data ? ['thank_you'] : [] });
 
   if (!partner) {
     // While solo, `thankYous` holds only those that failed to sync.
