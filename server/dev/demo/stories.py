@@ -18,7 +18,7 @@ generate_story_once = cache(generate_story)
 
 def add_demo_stories(demo: DemoCouple) -> None:
     for weeks_ago in range(1, STORY_COUNT + 1):
-        week_key = shift_week_key(get_current_week_key(demo.couple.zone), -weeks_ago)
+        week_key = shift_week_key(get_current_week_key(demo.couple.zone), weeks=-weeks_ago)
         story = WeeklyStory.objects.create(couple=demo.couple, week_key=week_key)
         summary = replace(
             build_week_summary(couple=demo.couple, week_key=week_key), seed=STORY_SEED
