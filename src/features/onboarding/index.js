@@ -1,1 +1,1 @@
-export const useOnboardingRoutes = () => null;
+export { useOnboardingRoutes } from './useOnboardingRoutes';

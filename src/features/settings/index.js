@@ -1,1 +1,7 @@
-export const settingsRoutes = [];
+import { SettingsScreen } from './screens/SettingsScreen';
+import { TimezoneScreen } from './screens/TimezoneScreen';
+
+export const settingsRoutes = [
+  { name: 'Settings', component: SettingsScreen, presentation: 'detail', path: 'settings' },
+  { name: 'Timezone', component: TimezoneScreen, presentation: 'detail' },
+];

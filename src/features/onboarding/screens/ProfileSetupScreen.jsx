@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components';
+import { FormIntro, ProfileForm, useSignOut } from '../../accounts';
+import { useIsPairStepPending } from '../useIsPairStepPending';
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation('onboarding');
+  const signOut = useSignOut();
+  const [, setIsPairStepPending] = useIsPairStepPending();
+
+  // Set before the profile is saved, so that Home does not appear between the two steps.
+  useEffect(() => {
+    setIsPairStepPending(true);
+  }, [setIsPairStepPending]);
+
+  return (
+    <ProfileForm
+      intro={<FormIntro title={t('profileTitle')} message={t('profileMessage')} />}
+      action={<Button variant="text" size="medium" label={t('signOut')} onPress={signOut} />}
+      submitLabel={t('continue')}
+    />
+  );
+}
