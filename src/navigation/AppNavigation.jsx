@@ -4,8 +4,9 @@ import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 import { CalendarProvider } from '../calendar/CalendarProvider';
 import { SnackbarHost } from '../components/SnackbarHost';
+import { TimezoneSync } from '../features/accounts';
 import { AppLockGuard } from '../features/appLock';
-import { InviteLinkListener } from '../features/couples';
+import { InviteLinkListener, PartnerJoinListener } from '../features/couples';
 import { useOnboardingRoutes } from '../features/onboarding';
 import { NotificationSync } from '../features/reminders';
 import { RecorderProvider } from '../features/voice';
@@ -44,6 +45,8 @@ function SignedInScreens() {
         </AppLockGuard>
       </RecorderProvider>
       {!onboardingRoutes && <NotificationSync />}
+      {!onboardingRoutes && <PartnerJoinListener />}
+      <TimezoneSync />
     </CalendarProvider>
   );
 }

@@ -5,6 +5,7 @@ export { InviteLinkListener } from './components/InviteLinkListener';
 export { InviteView } from './components/InviteView';
 export { JoinConfirmationView } from './components/JoinConfirmationView';
 export { PairingGate } from './components/PairingGate';
+export { PartnerJoinListener } from './components/PartnerJoinListener';
 export { PendingInviteNotice } from './components/PendingInviteNotice';
 export { InviteCodeScreen } from './screens/InviteCodeScreen';
 export { usePendingInviteCode } from './usePendingInviteCode';

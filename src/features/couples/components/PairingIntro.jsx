@@ -4,7 +4,7 @@ import { spacing } from '../../../theme';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
 
-/** A centered heading. Its `illustration` gives way on a short screen and to the keyboard. */
+/** A centered heading. Its `illustration` is hidden on a short screen and above the keyboard. */
 export function PairingIntro({ illustration, title, message, fillsSpace = true }) {
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
