@@ -12,10 +12,11 @@ export function selectCoupleEntries(entries, coupleId) {
   );
 }
 
-/** A share that exceeds the imbalance threshold is never rounded down to it. */
+/** A share is never rounded down to the imbalance threshold, or up to 100. */
 function roundLargerPercent(minutes, totalMinutes) {
   const percent = (minutes * 100) / totalMinutes;
-  return Math.max(Math.round(percent), percent > IMBALANCE_PERCENT ? IMBALANCE_PERCENT + 1 : 0);
+  if (percent <= IMBALANCE_PERCENT) return Math.round(percent);
+  return Math.min(Math.max(Math.round(percent), IMBALANCE_PERCENT + 1), 99);
 }
 
 /** The minutes of `userId` and of their partner. The percentages are null unless both have some. */

@@ -86,7 +86,7 @@ export function useRequestPreview(task) {
 }
 
 /** A mutation that takes `{ task, minutes, window, isOffer }`. */
-export function useCreateRequest() {
+export function useCreateRequest({ showsErrors } = {}) {
   const { coupleId } = useCurrentUser();
   const { haptics } = useDeviceAdapters();
   // A retry reuses its id, so a double tap or a lost response cannot send a request twice.
@@ -101,6 +101,7 @@ export function useCreateRequest() {
       return { method: 'post', url: '/help-requests', data, schema: HelpRequestsCreateResponse };
     },
     changes: ['help-requests'],
+    showsErrors,
     onSuccess() {
       idsByContent.clear();
       haptics.playSuccess();

@@ -51,5 +51,8 @@ function getStatusKey({ state, isPostponed, isOffer }) {
 }
 
 export function formatRequestStatus(request, partnerName) {
-  return translateKey(`status.${request.role}.${getStatusKey(request)}`, { name: partnerName });
+  return translateKey(`status.${request.role}.${getStatusKey(request)}`, {
+    name: partnerName,
+    when: translateKey(`windowPhrases.${request.window}`),
+  });
 }

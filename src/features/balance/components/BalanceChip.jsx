@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
 import { AppText, ScalePressable } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '../../../theme';
 import { useBalanceEntries } from '../api';
@@ -35,7 +36,7 @@ function Shares({ split, name }) {
         {`${t('common:you')} ${t('percent', { percent: split.ownPercent })} ·`}
       </ChipText>
       <View style={[styles.dot, { backgroundColor: colors.partnerFill }]} />
-      <ChipText style={styles.name}>{name}</ChipText>
+      <ChipText>{name}</ChipText>
       <ChipText style={styles.fixedText}>
         {t('percent', { percent: split.partnerPercent })}
       </ChipText>
@@ -65,7 +66,7 @@ export function BalanceChip() {
   const { query, entries } = useBalanceEntries(useCalendar().currentWeekKey);
   const split = computeSplit(entries, user.id);
   const state = getChipState({ user, query, split });
-  const name = user.partner?.displayName;
+  const name = user.partner && formatShortName(user.partner.displayName);
   const text = t(`chip.${state}`, { ...split, name });
 
   return (
@@ -81,9 +82,7 @@ export function BalanceChip() {
       {state === 'shares' ? (
         <Shares split={split} name={name} />
       ) : (
-        <ChipText color={query.data ? 'text' : 'secondaryText'} ellipsizeMode="middle">
-          {text}
-        </ChipText>
+        <ChipText color={query.data ? 'text' : 'secondaryText'}>{text}</ChipText>
       )}
       <ChevronRight size={16} color={colors.secondaryText} style={styles.fixedText} />
     </ScalePressable>
@@ -106,6 +105,5 @@ const styles = StyleSheet.create({
   dot: { width: 9, height: 9, marginRight: 1, borderRadius: radii.pill },
   fixedText: { flexShrink: 0 },
   shrinkingText: { flexShrink: 1 },
-  name: { flexShrink: 1, maxWidth: 80 },
   period: { flexShrink: 100 },
 });

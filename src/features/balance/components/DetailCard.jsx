@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, EnterTransition, IconTile, ListRow } from '../../../components';
-import { formatMinuteCount } from '../../../i18n/formatters';
+import { formatMinuteCount, formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { classifySplit, computeSplit } from '../split';
@@ -25,7 +25,7 @@ function MentalLoadRow({ entries }) {
       overline={t('mentalLoad.title')}
       title={t(`mentalLoad.${textKey}`, {
         ...split,
-        name: user.partner.displayName,
+        name: formatShortName(user.partner.displayName),
         duration: formatMinuteCount(split.totalMinutes),
       })}
     />

@@ -1,29 +1,41 @@
-import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
-import { useCalendar } from '../../../calendar';
-import { Card, IconTile, ListRow } from '../../../components';
-import { formatDayName } from '../../../i18n/formatters';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Card, ListRow } from '../../../components';
 import { useCurrentUser } from '../../../session';
+import { useAppTheme } from '../../../theme';
+import { EntryIcon } from '../../entries';
 import { ThankEntryButton } from '../../thankYous';
 import { findOverlookedEntry } from '../findOverlookedEntry';
 
 export function OverlookedEntryCard({ entries }) {
   const { t } = useTranslation('balance');
+  const { colors } = useAppTheme();
   const { partner } = useCurrentUser();
-  const { todayDate } = useCalendar();
   const entry = findOverlookedEntry(entries, partner.id);
   if (!entry) return null;
 
-  const day = formatDayName(entry.localDate, todayDate);
   return (
     <Card isList>
       <ListRow
-        leading={<IconTile icon={Eye} tone="partner" />}
-        overline={t('overlooked.title')}
+        leading={
+          <View>
+            <EntryIcon entry={entry} />
+            <Avatar
+              name={partner.displayName}
+              isPartner
+              size={22}
+              style={[styles.avatar, { borderColor: colors.surface }]}
+            />
+          </View>
+        }
+        overline={t('overlooked')}
         title={entry.title}
-        subtitle={t('overlooked.detail', { name: partner.displayName, day })}
         trailing={<ThankEntryButton key={entry.id} entry={entry} />}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  avatar: { position: 'absolute', right: -6, bottom: -6, borderWidth: 2 },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../../components';
-import { formatMinuteCount } from '../../../i18n/formatters';
+import { formatMinuteCount, formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { classifySplit } from '../split';
@@ -11,14 +11,9 @@ import { SplitBar } from './SplitBar';
 
 function PersonMinutes({ name, minutes }) {
   return (
-    <View style={styles.person}>
-      <AppText variant="detail" color="secondaryText" numberOfLines={1} style={styles.name}>
-        {name}
-      </AppText>
-      <AppText variant="detail" color="secondaryText">
-        {` · ${formatMinuteCount(minutes)}`}
-      </AppText>
-    </View>
+    <AppText variant="detail" color="secondaryText">
+      {`${name} · ${formatMinuteCount(minutes)}`}
+    </AppText>
   );
 }
 
@@ -42,7 +37,7 @@ function Percentages({ split }) {
 /** The week in one sentence and one bar, above `children`. */
 export function SplitCard({ split, weekKey, isPastWeek, isCompact, children }) {
   const { t } = useTranslation('balance');
-  const name = useCurrentUser().partner.displayName;
+  const name = formatShortName(useCurrentUser().partner.displayName);
   const splitKind = classifySplit(split);
   const hasPercentages = split.ownPercent !== null;
 
@@ -92,6 +87,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  person: { flexDirection: 'row' },
-  name: { maxWidth: 90 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useCalendar } from '../../../calendar';
 import { OfflineNotice, StateMessage } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { HelpSection } from '../../helpRequests';
 import { useOverloadedUserId } from '../api';
@@ -47,7 +48,7 @@ export function WeekBalance({ entries, weekKey }) {
 
   return (
     <>
-      <OfflineNotice message={t('offline', { name: user.partner.displayName })} />
+      <OfflineNotice message={t('offline', { name: formatShortName(user.partner.displayName) })} />
       {entries.length === 0 ? (
         <EmptyWeek isPastWeek={isPastWeek} />
       ) : (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { EntryIcon } from '../../entries';
 import { formatRequestDetail, formatRequestTitle } from '../wording';
@@ -10,7 +11,7 @@ import { CompleteRequestButton } from './RequestActions';
 export function AcceptedRequestRow({ request }) {
   const { t } = useTranslation('helpRequests');
   const navigation = useNavigation();
-  const name = useCurrentUser().partner.displayName;
+  const name = formatShortName(useCurrentUser().partner.displayName);
   return (
     <ListRow
       leading={<EntryIcon entry={request} />}

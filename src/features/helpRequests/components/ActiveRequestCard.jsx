@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClockValue } from '../../../calendar';
 import { AppText, Avatar, Card, ListRow, Notice } from '../../../components';
-import { formatTimeAgo } from '../../../i18n/formatters';
+import { formatTimeAgo, formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries';
@@ -62,7 +62,7 @@ function RequestStatusCard({ request, partnerName }) {
 export function ActiveRequestCard({ request }) {
   const { partner } = useCurrentUser();
   const RequestCard = needsAnswer(request) ? IncomingRequestCard : RequestStatusCard;
-  return <RequestCard request={request} partnerName={partner.displayName} />;
+  return <RequestCard request={request} partnerName={formatShortName(partner.displayName)} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { getWeekKey, useCalendar } from '../../../calendar';
 import { Card, IconButton, ListRow } from '../../../components';
-import { formatDayOfInstant } from '../../../i18n/formatters';
+import { formatDayOfInstant, formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { EntryIcon, useWeekEntries } from '../../entries';
 import { ThankEntryButton } from '../../thankYous';
@@ -48,7 +48,7 @@ export function PastRequestCard({ request }) {
       <ListRow
         leading={<EntryIcon entry={request} />}
         title={formatRequestTitle(request)}
-        subtitle={`${formatRequestStatus(request, partner.displayName)} · ${day}`}
+        subtitle={`${formatRequestStatus(request, formatShortName(partner.displayName))} · ${day}`}
         trailing={<FollowUpButton request={request} />}
       />
     </Card>

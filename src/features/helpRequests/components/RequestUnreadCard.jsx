@@ -1,3 +1,4 @@
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { UnreadCard } from '../../unreadItems';
 import { useRequests } from '../api';
@@ -10,7 +11,7 @@ export function RequestUnreadCard({ item }) {
   return (
     <UnreadCard
       item={item}
-      title={formatRequestStatus(request, partner.displayName)}
+      title={formatRequestStatus(request, formatShortName(partner.displayName))}
       detail={formatRequestTitle(request)}
     />
   );

@@ -13,6 +13,7 @@ import {
   SoloPrompt,
   StateMessage,
 } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useMarkSeen } from '../../unreadItems';
@@ -83,7 +84,7 @@ function RequestInbox({ partnerName }) {
 export function RequestsTab() {
   const { t } = useTranslation('helpRequests');
   const { partner } = useCurrentUser();
-  if (partner) return <RequestInbox partnerName={partner.displayName} />;
+  if (partner) return <RequestInbox partnerName={formatShortName(partner.displayName)} />;
   return (
     <ScrollContent>
       <SoloPrompt illustration={<SharedBasketIllustration />} message={t('solo')} />

@@ -15,6 +15,7 @@ import {
   LoadingPlaceholder,
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useCreateRequest, useRequestSuggestions } from '../api';
@@ -54,7 +55,7 @@ function SuggestionPicker({ suggestions, isOffer }) {
         <Button
           size="medium"
           icon={isOffer ? HandHelping : Send}
-          label={t(`${modeKey}.send`, { name: partner.displayName })}
+          label={t(`${modeKey}.send`, { name: formatShortName(partner.displayName) })}
           isLoading={isPending}
           onPress={() => createRequest(request)}
           style={styles.sendButton}
@@ -104,6 +105,6 @@ export function SuggestionCard({ isOffer }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs },
   sendButton: { flex: 1 },
 });

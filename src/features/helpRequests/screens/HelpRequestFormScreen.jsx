@@ -20,6 +20,7 @@ import {
   SoloPrompt,
   TextField,
 } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useRequests } from '../api';
@@ -34,7 +35,12 @@ const WINDOWS = HelpRequestsCreateResponse.shape.window.options;
 function RequestComposer({ navigation, route, partnerName }) {
   const { t } = useTranslation('helpRequests');
   const { isOffer = false, ...initialValues } = route.params ?? {};
-  const { form, request } = useRequestForm({ initialValues, isOffer, onSent: closeForm });
+  const { form, request } = useRequestForm({
+    initialValues,
+    isOffer,
+    partnerName,
+    onSent: closeForm,
+  });
   const { requests } = useRequests();
   const isAtLimit = !isOffer && !form.isSubmitting && hasReachedRequestLimit(requests);
   const modeKey = getModeKey(isOffer);
@@ -123,7 +129,8 @@ function RequestComposer({ navigation, route, partnerName }) {
 export function HelpRequestFormScreen(screenProps) {
   const { t } = useTranslation('helpRequests');
   const { partner } = useCurrentUser();
-  if (partner) return <RequestComposer {...screenProps} partnerName={partner.displayName} />;
+  if (partner)
+    return <RequestComposer {...screenProps} partnerName={formatShortName(partner.displayName)} />;
   return (
     <ScreenLayout title={t('ask.compose')}>
       <SoloPrompt message={t('solo')} />
