@@ -1,2 +1,12 @@
-export const reminderRoutes = [];
-export const NotificationSync = () => null;
+import { ReminderSettingsScreen } from './screens/ReminderSettingsScreen';
+
+export { NotificationSync } from './NotificationSync';
+
+export const reminderRoutes = [
+  {
+    name: 'ReminderSettings',
+    component: ReminderSettingsScreen,
+    presentation: 'detail',
+    path: 'settings/reminders',
+  },
+];

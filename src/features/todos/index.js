@@ -1,5 +1,7 @@
-export const todoRoutes = [];
-export const TodosTab = () => null;
-export const DueTodoRow = () => null;
-export const useTodosDueToday = () => [];
-export const useAddTodo = () => () => null;
+import { TodoScreen } from './screens/TodoScreen';
+
+export { useAddTodo, useTodos, useTodosDueToday, useTodoWrites } from './api';
+export { DueTodoRow } from './components/DueTodoRow';
+export { TodosTab } from './screens/TodosTab';
+
+export const todoRoutes = [{ name: 'Todo', component: TodoScreen, presentation: 'form' }];
