@@ -25,5 +25,11 @@ export const TIMEZONE = findAfternoonTimezone();
 export const LAUNCH_OPTIONS = {
   executablePath:
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-  args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    '--disable-quic',
+    // Without this, each browser context spends over a second rendering an unseen address bar.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI',
+  ],
 };
