@@ -9,7 +9,12 @@ import { useCalendar } from '../../calendar';
 import { useRecordsWithQueuedWrites } from '../../offline';
 import { useCurrentUser } from '../../session';
 import { useLogEntries } from '../entries';
-import { listCompletionEntries, mergeOccurrences, selectAlerts } from './occurrences';
+import {
+  listCompletionEntries,
+  listDayOccurrences,
+  mergeOccurrences,
+  selectAlerts,
+} from './occurrences';
 
 /** @typedef {import('zod').infer<typeof PactsRetrieveResponse>} Pact */
 
@@ -25,10 +30,11 @@ export function usePact(pactId) {
   return useApiQuery({ url: `/pacts/${pactId}`, schema: PactsRetrieveResponse }).data;
 }
 
-/** A mutation whose variables are the request, a POST unless they name another `method`. */
+/** A mutation whose variables are `{ method = 'post', url, data, onSuccess(response) }`. */
 export function usePactMutation(options) {
   return useApiMutation({
-    buildRequest: (request) => ({ method: 'post', ...request }),
+    buildRequest: ({ method = 'post', url, data }) => ({ method, url, data }),
+    onSuccess: (response, { onSuccess }) => onSuccess?.(response),
     changes: ['pacts'],
     ...options,
   });
@@ -55,8 +61,7 @@ export function useOccurrences() {
 
 export function useTodayOccurrences() {
   const { todayDate } = useCalendar();
-  const { occurrences } = useOccurrences();
-  return occurrences.filter((item) => item.date === todayDate && !item.isProvisional);
+  return listDayOccurrences(useOccurrences().occurrences, todayDate);
 }
 
 /**

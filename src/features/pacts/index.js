@@ -1,7 +1,11 @@
-export { useCompleteOccurrence, usePactAlerts } from './api';
+import { EditPactScreen, NewPactScreen } from './screens/PactFormScreens';
 
-export const pactRoutes = [];
-export const PactsTab = () => null;
-export const PactUnreadCard = () => null;
-export const PactOccurrenceRow = () => null;
-export const useTodayOccurrences = () => [];
+export { useCompleteOccurrence, usePactAlerts, useTodayOccurrences } from './api';
+export { PactOccurrenceRow } from './components/PactOccurrenceRow';
+export { PactUnreadCard } from './components/PactUnreadCard';
+export { PactsTab } from './screens/PactsTab';
+
+export const pactRoutes = [
+  { name: 'NewPact', component: NewPactScreen, presentation: 'form', path: 'pacts/new' },
+  { name: 'EditPact', component: EditPactScreen, presentation: 'form' },
+];

@@ -47,6 +47,11 @@ export function mergeOccurrences({ results, pacts }, entries) {
   }));
 }
 
+/** The agreed occurrences on `date`. A provisional one is only an alert. */
+export function listDayOccurrences(occurrences, date) {
+  return occurrences.filter((item) => item.date === date && !item.isProvisional);
+}
+
 export function selectAlerts(occurrences, userId) {
   return occurrences
     .filter((item) => item.ownerUserId === userId && !item.completion && !item.isSkipped)

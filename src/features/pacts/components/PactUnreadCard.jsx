@@ -1,0 +1,14 @@
+import { useCurrentUser } from '../../../session';
+import { UnreadCard } from '../../unreadItems';
+import { usePact } from '../api';
+import { formatLastChange } from '../terms';
+import { usePartnerName } from '../usePartnerName';
+
+export function PactUnreadCard({ item }) {
+  const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
+  const pact = usePact(item.itemId);
+  const isPartnerChange = item.kind !== 'pact_skip' && partner && pact?.changedBy === partner.id;
+  const title = isPartnerChange ? formatLastChange(pact, partnerName) : undefined;
+  return <UnreadCard item={item} title={title} detail={pact?.title} />;
+}
