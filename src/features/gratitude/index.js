@@ -1,2 +1,7 @@
-export const gratitudeRoutes = [];
-export const GratitudeTab = () => null;
+import { GratitudeFormScreen } from './screens/GratitudeFormScreen';
+
+export { GratitudeTab } from './screens/GratitudeTab';
+
+export const gratitudeRoutes = [
+  { name: 'GratitudeForm', component: GratitudeFormScreen, presentation: 'form' },
+];
