@@ -1,11 +1,11 @@
 import { audioPlayer } from '../src/device/audioPlayer';
 import { haptics } from '../src/device/haptics';
+import { imagePicker } from '../src/device/imagePicker';
 import { microphone } from '../src/device/microphone';
 import { network } from '../src/device/network';
 import { biometrics } from './standIns/biometrics';
 import { dateTimePicker } from './standIns/dateTimePicker';
 import { files } from './standIns/files';
-import { imagePicker } from './standIns/imagePicker';
 import { motionSensor } from './standIns/motionSensor';
 import { notifications } from './standIns/notifications';
 import { platformSignIn } from './standIns/platformSignIn';

@@ -1,3 +1,10 @@
 export function createFakeMotionSensor() {
-  return {};
+  const listeners = new Set();
+  return {
+    subscribeToShakes(onShake) {
+      listeners.add(onShake);
+      return () => listeners.delete(onShake);
+    },
+    emitShake: () => listeners.forEach((onShake) => onShake()),
+  };
 }
