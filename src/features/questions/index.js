@@ -1,4 +1,11 @@
-export const questionRoutes = [];
-export const QuestionsTab = () => null;
-export const TodayQuestionRow = () => null;
-export const useTodayQuestion = () => null;
+import { AnswerScreen } from './screens/AnswerScreen';
+import { RecordAnswerScreen } from './screens/RecordAnswerScreen';
+
+export { useTodayQuestion } from './api';
+export { QuestionsTab } from './components/QuestionsTab';
+export { TodayQuestionRow } from './components/TodayQuestionRow';
+
+export const questionRoutes = [
+  { name: 'Answer', component: AnswerScreen, presentation: 'form', path: 'questions/:date' },
+  { name: 'RecordAnswer', component: RecordAnswerScreen, presentation: 'form' },
+];

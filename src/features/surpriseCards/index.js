@@ -1,2 +1,19 @@
-export const surpriseCardRoutes = [];
-export const SurpriseCardsTab = () => null;
+import { SurpriseCardFormScreen } from './screens/SurpriseCardFormScreen';
+import { SurpriseCardScreen } from './screens/SurpriseCardScreen';
+
+export { SurpriseCardsTab } from './components/SurpriseCardsTab';
+
+export const surpriseCardRoutes = [
+  {
+    name: 'SurpriseCardForm',
+    component: SurpriseCardFormScreen,
+    presentation: 'form',
+    path: 'cards/new',
+  },
+  {
+    name: 'SurpriseCard',
+    component: SurpriseCardScreen,
+    presentation: 'detail',
+    path: 'cards/:cardId',
+  },
+];

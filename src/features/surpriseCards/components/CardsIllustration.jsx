@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { CardArtwork } from './CardArtwork';
+import { Envelope } from './Envelope';
+
+/** Three cards fanned out behind a sealed envelope. */
+export function CardsIllustration() {
+  return (
+    <View aria-hidden style={styles.illustration}>
+      <CardArtwork design="garden" style={[styles.card, styles.leftCard]} />
+      <CardArtwork design="starlight" style={[styles.card, styles.rightCard]} />
+      <CardArtwork design="hearts" style={[styles.card, styles.centerCard]} />
+      <Envelope design="sunset" width={138} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', justifyContent: 'flex-end', width: 264, height: 164 },
+  card: { position: 'absolute', width: 120 },
+  leftCard: { top: 40, left: 4, transform: [{ rotate: '-16deg' }] },
+  rightCard: { top: 40, right: 4, transform: [{ rotate: '16deg' }] },
+  centerCard: { top: 4, left: 72 },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../session';
+
+/** Who sent `card` and who is ready to reveal it. The user must have a partner. */
+export function useCardSummary(card) {
+  const { t } = useTranslation('surpriseCards');
+  const { id: userId, displayName, partner } = useCurrentUser();
+  const isOwn = card.fromUserId === userId;
+  const partnerName = partner.displayName;
+  return {
+    isOwn,
+    ownName: displayName,
+    partnerName,
+    senderName: isOwn ? displayName : partnerName,
+    title: t(isOwn ? 'forPartner' : 'fromPartner', { name: partnerName }),
+    isUserReady: card.revealVotes.includes(userId),
+    isPartnerReady: card.revealVotes.includes(partner.id),
+  };
+}
