@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatShortName } from '../../i18n/formatters';
 import { useCurrentUser } from '../../session';
 
 /** Who sent `card` and who is ready to reveal it. The user must have a partner. */
@@ -6,7 +7,7 @@ export function useCardSummary(card) {
   const { t } = useTranslation('surpriseCards');
   const { id: userId, displayName, partner } = useCurrentUser();
   const isOwn = card.fromUserId === userId;
-  const partnerName = partner.displayName;
+  const partnerName = formatShortName(partner.displayName);
   return {
     isOwn,
     ownName: displayName,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, OfflineNotice, RecordList, ScrollContent } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useMarkSeen } from '../../unreadItems';
@@ -45,7 +46,7 @@ function QuestionList({ partnerName }) {
 
 export function QuestionsTab() {
   const { partner } = useCurrentUser();
-  if (partner) return <QuestionList partnerName={partner.displayName} />;
+  if (partner) return <QuestionList partnerName={formatShortName(partner.displayName)} />;
   return (
     <ScrollContent>
       <QuestionsSoloPrompt />

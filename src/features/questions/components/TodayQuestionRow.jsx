@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { useOpenQuestion } from '../api';
 import { useAnswerDraft } from '../useAnswerDraft';
@@ -29,7 +30,9 @@ export function TodayQuestionRow({ question }) {
     <ListRow
       leading={<IconTile icon={MessageCircleHeart} tone="presence" />}
       title={question.text}
-      subtitle={t(getSummaryKey(question, hasUnsentDraft), { name: partner.displayName })}
+      subtitle={t(getSummaryKey(question, hasUnsentDraft), {
+        name: formatShortName(partner.displayName),
+      })}
       onPress={handlePress}
     />
   );

@@ -6,6 +6,7 @@ import { QuestionsAnswerUpdateBody } from '../../../api/generated/schemas';
 import { AppText, Button, Notice, OfflineNotice, ScreenLayout } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { validateValues } from '../../../forms';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { MicrophoneNotice } from '../../voice';
 import { hasContent } from '../answerDraft';
@@ -20,7 +21,7 @@ const TEXT_SCHEMA = QuestionsAnswerUpdateBody.pick({ text: true });
 function AnswerForm({ navigation, question, microphoneProblem }) {
   const { t } = useTranslation('questions');
   const { haptics } = useDeviceAdapters();
-  const name = useCurrentUser().partner.displayName;
+  const name = formatShortName(useCurrentUser().partner.displayName);
   const { draft, hasUnsentDraft, clearDraft } = useAnswerDraft(question);
   const transcriptionStatus = useDraftTranscription(question);
   const [isValidating, setIsValidating] = useState(false);

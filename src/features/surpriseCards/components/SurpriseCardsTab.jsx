@@ -11,6 +11,7 @@ import {
   ScrollContent,
   StateMessage,
 } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useCards } from '../api';
@@ -89,7 +90,7 @@ function CardList({ partnerName }) {
 
 export function SurpriseCardsTab() {
   const { partner } = useCurrentUser();
-  if (partner) return <CardList partnerName={partner.displayName} />;
+  if (partner) return <CardList partnerName={formatShortName(partner.displayName)} />;
   return (
     <ScrollContent>
       <CardsSoloPrompt />
