@@ -1,11 +1,26 @@
+import { use, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useAppTheme } from '../theme';
 import { GlowBackground } from './GlowBackground';
 import { useScreen } from './ScreenContext';
 import { ScrollContent, ScrollInsetContext } from './ScrollContent';
+import { SnackbarContext } from './SnackbarContext';
 import { TopBar } from './TopBar';
 import { useBottomInset } from './useBottomInset';
+
+function Footer({ paddingBottom, children }) {
+  const { store } = use(SnackbarContext);
+  useEffect(() => () => store.setState({ footerHeight: 0 }), [store]);
+  return (
+    <View
+      onLayout={(event) => store.setState({ footerHeight: event.nativeEvent.layout.height })}
+      style={[styles.footer, { paddingBottom }]}
+    >
+      {children}
+    </View>
+  );
+}
 
 /**
  * A screen's frame: safe areas, top bar, content and a `footer` that stays above the keyboard.
@@ -34,9 +49,7 @@ export function ScreenLayout({
             {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
           </View>
         </ScrollInsetContext>
-        {Boolean(footer) && (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
-        )}
+        {Boolean(footer) && <Footer paddingBottom={bottomInset}>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );

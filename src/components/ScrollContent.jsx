@@ -11,6 +11,7 @@ export function ScrollContent(props) {
     <ScrollView
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom: use(ScrollInsetContext) }]}
       {...props}
     />

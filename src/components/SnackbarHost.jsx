@@ -31,8 +31,8 @@ export function SnackbarHost() {
   const { t } = useTranslation();
   const { colors, shadows } = useAppTheme();
   const { store, dismissSnackbar } = use(SnackbarContext);
-  const { snackbar } = useStore(store);
-  const marginBottom = useBottomInset({ hasFloatingBar: true });
+  const { snackbar, footerHeight } = useStore(store);
+  const marginBottom = Math.max(useBottomInset({ hasFloatingBar: true }), footerHeight);
   const Icon = snackbar?.isError ? CircleAlert : CircleCheck;
 
   useEffect(() => dismissSnackbar, [dismissSnackbar]);

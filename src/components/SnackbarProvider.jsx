@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { SNACKBAR_DURATION_MS, SnackbarContext } from './SnackbarContext';
 
 function createSnackbarController() {
-  const store = createStore(() => ({ snackbar: null }));
+  const store = createStore(() => ({ snackbar: null, footerHeight: 0 }));
   let dismissTimer;
 
   function dismissSnackbar() {

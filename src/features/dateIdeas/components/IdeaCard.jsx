@@ -1,7 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
-import House from 'lucide-react-native/icons/house';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -63,10 +61,7 @@ export function IdeaCard({ idea }) {
             icon={Clock}
             label={dayCount ? t('days', { count: dayCount }) : formatMinuteCount(durationMinutes)}
           />
-          <Badge
-            icon={idea.setting === 'home' ? House : MapPin}
-            label={t(`settings.${idea.setting}`)}
-          />
+          <Badge label={t(`settings.${idea.setting}`)} />
         </View>
       </View>
     </Card>

@@ -37,7 +37,9 @@ export function StoryCard({ story, isLatest, isUnread }) {
         <View style={styles.overline}>
           {isUnread && <UnreadDot />}
           <AppText variant="label" color="secondaryText">
-            {`${range} · ${t(isUnread ? 'unread' : `visibility.${story.visibility}`)}`}
+            {[range, t(`visibility.${story.visibility}`), isUnread && t('unread')]
+              .filter(Boolean)
+              .join(' · ')}
           </AppText>
         </View>
         <AppText variant="title">{story.title}</AppText>
