@@ -10,6 +10,7 @@ export function ListRow({
   overline,
   title,
   titleColor,
+  titleLineCount,
   subtitle,
   trailing,
   hasChevron = false,
@@ -27,7 +28,7 @@ export function ListRow({
               {overline}
             </AppText>
           )}
-          <AppText variant="bodyStrong" color={titleColor}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </AppText>
           {typeof subtitle === 'string' ? (
