@@ -56,7 +56,7 @@ test('a typed request for a partner without push goes to the share sheet', async
   await expect(page.getByRole('radio', { name: 'Tomorrow' })).toBeChecked();
 
   await findButton(page, 'Ask Sam').click();
-  await findButton(page, 'Send as a message too').click();
+  await findButton(page, 'Send as a message').click();
 
   await expect(page.getByRole('dialog', { name: 'Share sheet' })).toContainText(
     'Could you walk the dog tomorrow? About 25 minutes.',

@@ -109,7 +109,7 @@ test('a request that was pushed offers no share sheet', async () => {
   await pressButton('Ask Sam');
 
   await screen.findByText('Sent to Sam');
-  expect(screen.queryByLabelText('Send as a message too')).toBeNull();
+  expect(screen.queryByLabelText('Send as a message')).toBeNull();
 });
 
 test('an open Balance shows the invitation when the couple ends', async () => {

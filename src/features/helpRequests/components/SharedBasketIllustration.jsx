@@ -4,9 +4,9 @@ import { illustrationColors as fills } from '../../../theme';
 
 const ROUND_STROKE = { strokeLinecap: 'round', fill: 'none' };
 
-export function SharedBasketIllustration({ width }) {
+export function SharedBasketIllustration() {
   return (
-    <SpotIllustration width={width}>
+    <SpotIllustration>
       <Path d="M32 128V98A20 20 0 0 1 72 98V128Z" fill={fills.lavender} />
       <Circle cx="54" cy="58" r="17" fill={fills.lavender} />
       <Path d="M128 128V98A20 20 0 0 1 168 98V128Z" fill={fills.peach} />

@@ -104,6 +104,7 @@ function RequestComposer({ navigation, route, partnerName }) {
         label={t('form.window')}
         options={WINDOWS.map((value) => ({ value, label: t(`windows.${value}`) }))}
         columnCount={3}
+        hint={request.window === 'none' && t('form.noWindowHint')}
         {...form.getFieldProps('window')}
         value={request.window}
       />
