@@ -49,6 +49,18 @@ test('joining', async ({ openApp }) => {
   await captureScreen(page, 'onboarding-code');
 });
 
+test('replacing a code', async ({ openApp }) => {
+  const page = await openApp(await createSoloAccount(), { path: '/pair' });
+  const code = await createInvite(page);
+  await findButton(page, 'New code').click();
+  await captureScreen(page, 'onboarding-replace-code');
+  await findButton(page, 'Get a new code').click();
+  await expect(page.getByRole('img', { name: /^Your invite code/ })).not.toHaveText(code);
+  await findButton(page, 'Copy link').click();
+  await expect(findText(page, 'Link copied')).toBeVisible();
+  await captureScreen(page, 'onboarding-link-copied');
+});
+
 test('unknown invite', async ({ openApp }) => {
   const page = await openApp(await createSoloAccount(), { path: '/join/222222' });
   await expect(findText(page, 'This invite won’t work')).toBeVisible();

@@ -27,6 +27,14 @@ test('paired', async ({ openApp }) => {
   await expect(findButton(page, /^Time zone.*Porto Velho/)).toBeVisible();
 });
 
+test('other devices', async ({ openApp }) => {
+  const page = await openApp(await createSoloAccount(), { path: '/settings' });
+  await findButton(page, 'Sign out other devices').click();
+  await captureScreen(page, 'settings-other-devices');
+  await findButton(page, 'Sign them out').click();
+  await expect(findText(page, 'Your other devices are signed out')).toBeVisible();
+});
+
 test('solo and offline with a long name', async ({ openApp }) => {
   const displayName = 'Bartholomew Featherstonehaugh-Cholmondeley Junior';
   const account = await createSoloAccount({ displayName, interests: ['Hiking', 'jazz'] });

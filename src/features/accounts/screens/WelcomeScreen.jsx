@@ -44,7 +44,8 @@ function SignInOptions({ navigation }) {
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('accounts');
-  const backgroundColor = useAppTheme().colors.background;
+  const { colors, shadows } = useAppTheme();
+  const backgroundColor = colors.background;
   const { height, fontScale } = useWindowDimensions();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomInset();
@@ -65,7 +66,7 @@ export function WelcomeScreen({ navigation }) {
           size="small"
           label={t('signIn.submit')}
           onPress={() => navigation.navigate('SignIn')}
-          style={styles.signIn}
+          style={[styles.signIn, { boxShadow: shadows.floating }]}
         />
       </View>
       <View style={[styles.panel, { backgroundColor, paddingBottom }]}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, EnterTransition, ListRow } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useInvite, useJoinCouple } from '../api';
 import { isInviteCode, normalizeInviteCode } from '../inviteCodes';
@@ -22,7 +23,7 @@ export function CodeEntryView() {
       text={text}
       onChange={setText}
       error={inviteQuery.error && getErrorMessage(inviteQuery.error)}
-      submitLabel={isFound ? t('join.confirm', { name }) : null}
+      submitLabel={isFound ? t('join.confirm', { name: formatShortName(name) }) : null}
       isLoading={inviteQuery.isLoading || joinCouple.isPending}
       onSubmit={() => (isFound ? joinCouple.mutate(code) : inviteQuery.refetch())}
     >

@@ -6,6 +6,7 @@ import {
   ScreenLayout,
   StateMessage,
 } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useInvite, useJoinCouple } from '../api';
 import { EnvelopeIllustration } from './illustrations';
@@ -35,7 +36,7 @@ export function JoinConfirmationView({ code, onDismiss }) {
     <>
       {inviteQuery.data && (
         <Button
-          label={t('confirm', { name })}
+          label={t('confirm', { name: formatShortName(name) })}
           isLoading={joinCouple.isPending}
           onPress={() => joinCouple.mutate(code)}
         />

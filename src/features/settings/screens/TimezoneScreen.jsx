@@ -15,10 +15,11 @@ import {
   TextField,
   useSnackbar,
 } from '../../../components';
-import { formatClockTime } from '../../../i18n/formatters';
+import { useDebouncedText } from '../../../forms';
 import { useCurrentUser } from '../../../session';
 import { illustrationColors as fills } from '../../../theme';
 import { getDeviceTimezone } from '../../accounts';
+import { formatWallClockTime } from '../../notifications';
 import { useSetCoupleTimezone, useTimezoneSearch } from '../api';
 import { RadioRow } from '../components/RadioRow';
 import { formatTimezoneCity } from '../formatTimezoneCity';
@@ -74,7 +75,7 @@ function MatchingTimezones({ search, onSaved }) {
   const { t } = useTranslation('settings', { keyPrefix: 'timezone' });
 
   function buildChoice({ name, localTime }) {
-    const time = formatClockTime(`2000-01-01T${localTime}:00`);
+    const time = formatWallClockTime(localTime);
     return { name, description: t('localTime', { region: name.split('/')[0], time }) };
   }
 
@@ -100,7 +101,7 @@ export function TimezoneScreen({ navigation }) {
   const { partner } = useCurrentUser();
   const showSnackbar = useSnackbar();
   const [text, setText] = useState('');
-  const search = text.trim();
+  const search = useDebouncedText(text.trim());
 
   function closeScreen(timezone) {
     navigation.goBack();
