@@ -21,7 +21,7 @@ class KeptPact:
 
 
 def list_pacts(*, viewer: User) -> QuerySet[Pact]:
-    pacts = list_couple_records(Pact, viewer=viewer).select_related("couple")
+    pacts = list_couple_records(Pact, viewer=viewer)
     return pacts.filter(status__in=LISTED_STATUSES).order_by("-created_at", "-id")
 
 

@@ -1,4 +1,4 @@
-from datetime import UTC
+from typing import Any
 
 from rest_framework import serializers
 
@@ -10,6 +10,7 @@ from evenkeel.entries.serializers import (
     SuggestionSerializer,
 )
 from evenkeel.pacts.models import ALERT_LEADS_MIN, PactChange, PactStatus
+from evenkeel.pacts.occurrences import Occurrence
 
 
 class PactTermsSerializer(Serializer):
@@ -82,12 +83,19 @@ class PactCompletionSerializer(Serializer):
 
 class OccurrenceSerializer(OccurrenceDateSerializer):
     pact_id = serializers.UUIDField()
-    starts_at = serializers.DateTimeField(default_timezone=UTC)
-    alert_at = serializers.DateTimeField(default_timezone=UTC)
+    starts_at = serializers.DateTimeField()
+    alert_at = serializers.DateTimeField()
     owner_user_id = serializers.UUIDField(help_text="The pact's owner, or whoever took this one.")
     is_skipped = serializers.BooleanField()
     is_provisional = serializers.BooleanField(help_text="The partner has yet to agree.")
     completion = PactCompletionSerializer(allow_null=True)
+
+    def to_representation(self, instance: Occurrence) -> dict[str, Any]:
+        """Leave the values to the JSON encoder, which is faster for a list of this length."""
+        data = dict(vars(instance))
+        if instance.completion:
+            data["completion"] = self.fields["completion"].to_representation(instance.completion)
+        return data
 
 
 class PactTaskSerializer(SuggestionSerializer):

@@ -31,7 +31,7 @@ class PactsView(ApiView):
     @extend_schema(operation_id="pacts_list", responses=PactListSerializer)
     def get(self, request: Request) -> Response:
         """The couple's pacts that have not ended, newest first."""
-        pacts = list_pacts(viewer=self.user)
+        pacts = list_pacts(viewer=self.user).select_related("couple")
         return Response(self.serialize(PactListSerializer, {"results": pacts}))
 
     @extend_schema(request=PactCreateSerializer, responses={201: PactSerializer})

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../calendar';
 import { useSnackbar } from '../../components';
 import { formatMinuteCount } from '../../i18n/formatters';
-import { useCurrentUser } from '../../session';
+import { useCurrentUser, usePartnerName } from '../../session';
 import { useEntryWrites } from '../entries';
 import { useCompleteOccurrence, usePactMutation } from './api';
 import { canTakeOccurrence } from './occurrences';
-import { usePartnerName } from './usePartnerName';
 
 /** What the viewer may do with `occurrence`: menu `items`, and the `mainItem` of its row. */
 export function useOccurrenceActions(occurrence) {

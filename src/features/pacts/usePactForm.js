@@ -6,10 +6,9 @@ import { PactsCreateBody } from '../../api/generated/schemas';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
 import { useSchemaForm } from '../../forms';
-import { useCurrentUser } from '../../session';
+import { useCurrentUser, usePartnerName } from '../../session';
 import { useNotificationPermission } from '../notifications';
 import { usePactMutation } from './api';
-import { usePartnerName } from './usePartnerName';
 
 const DEFAULT_TERMS = { title: '', weekdays: [], time: '18:00', alertLeadMin: 30 };
 

@@ -2,10 +2,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { listChangedTerms } from '../terms';
-import { usePartnerName } from '../usePartnerName';
 
 /** The old and new value of each term that a proposal changes. */
 export function ChangedTerms({ pact }) {

@@ -16,12 +16,11 @@ import {
   TextField,
 } from '../../../components';
 import { formatMinuteCount } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { EntryIcon, useEntrySuggestions } from '../../entries';
 import { getWallClockTime, parseWallClockTime, QuietHoursNotice } from '../../notifications';
 import { usePactForm } from '../usePactForm';
-import { usePartnerName } from '../usePartnerName';
 import { OwnerField } from './OwnerField';
 import { TimeField } from './TimeField';
 import { WeekdaysField } from './WeekdaysField';

@@ -7,8 +7,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, MenuSheet, useSnackbar } from '../../../components';
+import { usePartnerName } from '../../../session';
 import { usePactMutation } from '../api';
-import { usePartnerName } from '../usePartnerName';
 
 export function PactMenu({ pact, ...sheetProps }) {
   const { t } = useTranslation('pacts');

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { getDeviceDate, shiftDate, useClockValue } from '../../../calendar';
 import { Button, EnterTransition, IconTile, ListRow, MenuSheet } from '../../../components';
 import { formatClockTime } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { getOccurrenceState } from '../occurrences';
 import { formatWeekday } from '../terms';
 import { useOccurrenceActions } from '../useOccurrenceActions';
-import { usePartnerName } from '../usePartnerName';
 
+const NO_BREAK_SPACE = '\u00A0';
 const TILES_BY_STATE = {
   open: { icon: Handshake, tone: 'rhythm' },
   taken: { icon: Handshake, tone: 'rhythm' },
@@ -27,7 +27,7 @@ function useStartLabel(startsAt) {
   const keysByDate = { [deviceDate]: 'today', [shiftDate(deviceDate, 1)]: 'tomorrow' };
   return t(keysByDate[getDeviceDate(startsAt)] ?? 'otherDay', {
     weekday: formatWeekday(getISODay(startsAt), 'short'),
-    time: formatClockTime(startsAt),
+    time: formatClockTime(startsAt).replace(' ', NO_BREAK_SPACE),
   });
 }
 
@@ -51,6 +51,7 @@ export function PactOccurrenceRow({ occurrence }) {
           </EnterTransition>
         }
         title={title}
+        titleLineCount={2}
         subtitle={t(`${isViewer ? 'viewer' : 'partner'}.${state}`, { name, when })}
         hasChevron={!mainItem && state !== 'done'}
         onPress={items.length > 0 ? () => setIsMenuOpen(true) : undefined}

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, EnterTransition, ListRow } from '../../../components';
+import { usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries';
 import { formatSchedule } from '../terms';
-import { usePartnerName } from '../usePartnerName';
 import { MemberAvatar } from './MemberAvatar';
 import { PactMenu } from './PactMenu';
 

@@ -1,8 +1,7 @@
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { UnreadCard } from '../../unreadItems';
 import { usePact } from '../api';
 import { formatLastChange } from '../terms';
-import { usePartnerName } from '../usePartnerName';
 
 export function PactUnreadCard({ item }) {
   const { partner } = useCurrentUser();

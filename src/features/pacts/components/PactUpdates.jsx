@@ -1,11 +1,10 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useState } from 'react';
 import { Notice } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { useMarkSeen, useUnreadItems } from '../../unreadItems';
 import { usePact } from '../api';
 import { formatLastChange } from '../terms';
-import { usePartnerName } from '../usePartnerName';
 
 function UpdateNotice({ pactId }) {
   const { partner } = useCurrentUser();

@@ -7,12 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, ButtonRow, Card, useSnackbar } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { formatMinuteCount } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { useNotificationPermission } from '../../notifications';
 import { usePactMutation } from '../api';
 import { formatAlertLead, formatLastChange, formatSchedule } from '../terms';
-import { usePartnerName } from '../usePartnerName';
 import { ChangedTerms } from './ChangedTerms';
 import { MemberAvatar } from './MemberAvatar';
 

@@ -64,6 +64,7 @@ export function WeekDayButton({ date, occurrences, isSelected, onPress }) {
         {occurrences.slice(0, markerCount).map((occurrence) => (
           <OccurrenceMarker key={occurrence.pactId} occurrence={occurrence} />
         ))}
+        {count === 0 && <View style={[styles.emptyMarker, { backgroundColor: colors.border }]} />}
         {count > markerCount && (
           <AppText variant="label" color="secondaryText" allowFontScaling={false}>
             {`+${count - markerCount}`}
@@ -91,5 +92,6 @@ const styles = StyleSheet.create({
     height: MARKER_SIZE,
     borderRadius: radii.pill,
   },
+  emptyMarker: { width: 6, height: 6, marginTop: 7, borderRadius: radii.pill },
   skipped: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

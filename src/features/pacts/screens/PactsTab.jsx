@@ -20,7 +20,7 @@ import { PactUpdates } from '../components/PactUpdates';
 import { ProposalCard } from '../components/ProposalCard';
 import { WeekCard } from '../components/WeekCard';
 
-const SECTION_STATUSES = ['proposed', 'active', 'paused', 'declined'];
+const SECTION_STATUSES = ['active', 'paused', 'declined'];
 
 function NoPacts() {
   const { t } = useTranslation('pacts');
@@ -52,6 +52,7 @@ function PactOverview({ pacts }) {
         </EnterTransition>
       ))}
       <OpenSkips />
+      <PactSection status="proposed" pacts={listedPacts} />
       <WeekCard />
       <NotificationPermissionNotice offersOptIn={hasAlerts} />
       {SECTION_STATUSES.map((status) => (
