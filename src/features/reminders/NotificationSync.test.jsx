@@ -52,6 +52,14 @@ test('a push that launches the app opens its item', async () => {
   expect(await screen.findByRole('tab', { name: 'Requests', selected: true })).toBeOnTheScreen();
 });
 
+test('a push that is tapped while the app runs opens its item', async () => {
+  const { notifications } = await launchApp();
+
+  act(() => notifications.tapNotification({ id: 'push', data: { kind: 'help_request' } }));
+
+  expect(await screen.findByRole('tab', { name: 'Requests', selected: true })).toBeOnTheScreen();
+});
+
 test('Done on a notification completes its to-do', async () => {
   const { server, notifications } = await launchApp();
 

@@ -75,11 +75,6 @@ export function TodosTab() {
             illustration={<ChecklistIllustration />}
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{
-              label: t('empty.action'),
-              variant: 'tonal',
-              onPress: () => inputRef.current.focus(),
-            }}
           />
         }
       />
