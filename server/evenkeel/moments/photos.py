@@ -37,14 +37,16 @@ def encode_photo(content: bytes) -> EncodedPhoto:
     if len(content) > MAX_PHOTO_BYTES:
         raise PhotoTooLargeError
     try:
-        image = _convert_to_srgb(_decode_upright(content))
+        return _encode_both_sizes(_convert_to_srgb(_decode_upright(content)))
     except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         raise PhotoTooLargeError from error
-    # Pillow and libheif report damaged data with each of these types.
-    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+    # Decoders report damaged data with many exception types, and the app would retry a 500 forever.
+    except Exception as error:
         message = f"The photo is not a complete image in one of {', '.join(ACCEPTED_FORMATS)}."
         raise DomainError("invalid_photo", message, status=400) from error
 
+
+def _encode_both_sizes(image: Image.Image) -> EncodedPhoto:
     aspect_ratio = image.width / image.height
     full_size = _encode_jpeg(image)
     image.thumbnail(THUMBNAIL_BOUNDS)
@@ -54,9 +56,13 @@ def encode_photo(content: bytes) -> EncodedPhoto:
 def _decode_upright(content: bytes) -> Image.Image:
     image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_PHOTO_PIXELS:
-        raise PhotoTooLargeError
+        raise Image.DecompressionBombError(f"The image exceeds {MAX_PHOTO_PIXELS} pixels.")
     image.thumbnail(FULL_SIZE_BOUNDS, reducing_gap=1)
-    return ImageOps.exif_transpose(image)
+    image.load()
+    # The pixels are intact at this point, so damaged EXIF data is no reason to refuse the photo.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:

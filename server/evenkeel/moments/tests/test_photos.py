@@ -54,6 +54,18 @@ def test_rotated_heic_is_upright(owner_client):
     assert (image.size, image.getpixel((70, 10))) == ((80, 120), RED)
 
 
+def test_jpeg_with_a_damaged_exif_tag_is_upright(owner_client):
+    rational_latitude_tag = bytes.fromhex("0002 0005 00000003")
+    text_latitude_tag = bytes.fromhex("0002 0002 00000003")
+    content = build_phone_photo("JPEG")
+    assert rational_latitude_tag in content
+    damaged_content = content.replace(rational_latitude_tag, text_latitude_tag)
+
+    moment = post_moment(owner_client, photo=damaged_content).json()
+
+    assert download_image(owner_client, moment["photoPath"]).size == (80, 120)
+
+
 @pytest.mark.parametrize("path_field", ["photoPath", "thumbnailPath"])
 class TestMediaRoute:
     def test_image_has_no_metadata(self, moment, partner_client, path_field):
