@@ -7,18 +7,18 @@ import { spacing } from '../../../theme';
 import { getDailyPrompt } from '../getDailyPrompt';
 import { Sunrise } from './Sunrise';
 
-const SUNRISE_HEIGHT_RATIO = 0.18;
+const SUNRISE_SIDE_INSET = spacing.gutter + spacing.sm;
 
 export function PromptCard({ today: { date, ownNote, partnerNote } }) {
   const { t } = useTranslation('gratitude');
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <Sunrise
         hasOwnNote={Boolean(ownNote)}
         hasPartnerNote={Boolean(partnerNote)}
-        height={Math.round(height * SUNRISE_HEIGHT_RATIO)}
+        width={width - 2 * SUNRISE_SIDE_INSET}
       />
       <View style={styles.content}>
         <AppText variant="label" color="partner" align="center">

@@ -6,6 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { illustrationColors as fills, radii, useAppTheme } from '../../../theme';
 import { Flower, Sun } from './SunriseShapes';
 
+const CANVAS = { width: 350, height: 150 };
 const RISE_DURATION_MS = 1200;
 // The sun's distance below its highest position, as a fraction of the picture's height.
 const SUN_OFFSETS_BY_NOTE_COUNT = [0.34, 0.17, 0];
@@ -16,7 +17,7 @@ function SceneLayer({ children }) {
     <Svg
       width="100%"
       height="100%"
-      viewBox="0 0 350 150"
+      viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}
       preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >
@@ -26,7 +27,8 @@ function SceneLayer({ children }) {
 }
 
 /** Each of today's notes opens its author's flower and raises the sun. */
-export function Sunrise({ hasOwnNote, hasPartnerNote, height }) {
+export function Sunrise({ hasOwnNote, hasPartnerNote, width }) {
+  const height = Math.round((width * CANVAS.height) / CANVAS.width);
   const { dark: isDark } = useAppTheme();
   const targetOffset = SUN_OFFSETS_BY_NOTE_COUNT[Number(hasOwnNote) + Number(hasPartnerNote)];
   const sunOffset = useSharedValue(INITIAL_SUN_OFFSET);

@@ -9,11 +9,13 @@ import { Jar } from './Jar';
 import { useAddMomentAction } from './JarStates';
 import { MomentSheet } from './MomentSheet';
 
-const MIN_HEADLINE_WINDOW_WIDTH = 360;
+// Below this width the text is smaller and Add has no icon, so that Shake needs no scrolling.
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export function FilledJar({ momentCount, storedMoments, moments }) {
   const { t } = useTranslation('moments');
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const { icon: addIcon, ...addAction } = useAddMomentAction();
   const { drawnMoment, isDrawing, drawMoment, closeMoment } = useMomentDraw({
     storedMoments,
     moments,
@@ -24,18 +26,18 @@ export function FilledJar({ momentCount, storedMoments, moments }) {
         <Jar momentCount={momentCount} height={useJarHeight()} isShaking={isDrawing} />
         <AppText
           role="heading"
-          variant={width < MIN_HEADLINE_WINDOW_WIDTH ? 'title' : 'headline'}
+          variant={isNarrow ? 'title' : 'headline'}
           align="center"
           style={styles.heading}
         >
           {t('count', { count: momentCount })}
         </AppText>
-        <AppText color="secondaryText" align="center">
+        <AppText variant={isNarrow ? 'detail' : 'body'} color="secondaryText" align="center">
           {t('shakeHint')}
         </AppText>
       </View>
       <ButtonRow>
-        <Button variant="tonal" {...useAddMomentAction()} />
+        <Button variant="tonal" icon={isNarrow ? null : addIcon} {...addAction} />
         <Button label={t('shake')} icon={Sparkles} onPress={drawMoment} />
       </ButtonRow>
       <MomentSheet moment={drawnMoment} title={t('drawnTitle')} onClose={closeMoment}>
