@@ -31,7 +31,8 @@ test('opening a card', async ({ openApp }) => {
     expect(await findText(page, 'Here it comes…').count()).toBe(1);
   }).toPass();
   await page.clock.runFor(1200);
-  await page.screenshot({ path: 'build/screenshots/light-390/cards-opening.png' });
+  // captureScreen runs axe, which needs a running clock.
+  await page.screenshot({ path: 'build/screenshots/cards-opening.png' });
   await page.clock.resume();
 
   await expect(findButton(page, 'Write one back')).toBeVisible();

@@ -40,4 +40,5 @@ export { TabbedScreenLayout } from './TabbedScreenLayout';
 export { TextField } from './TextField';
 export { UnreadDot } from './UnreadDot';
 export { useBottomInset, useIsKeyboardVisible } from './useBottomInset';
+export { useIsShortScreen } from './useIsShortScreen';
 export { WeekStepper } from './WeekStepper';

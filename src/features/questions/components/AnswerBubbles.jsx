@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { getAnswerText } from '../answerDraft';
 import { useOpenQuestion } from '../api';
+import { useAnswerDraft } from '../useAnswerDraft';
 import { AnswerVoiceNote } from './VoiceNote';
 
 function Bubble({ name, isPartner, children }) {
@@ -56,19 +57,22 @@ function HiddenAnswerBubble({ name }) {
   );
 }
 
-function AwaitingPartnerRow({ question, name }) {
+/** Leads to the user's answer while it can change, or to a draft that remained when it locked. */
+function EditRow({ question, name }) {
   const { t } = useTranslation('questions');
   const openQuestion = useOpenQuestion();
+  const { hasUnsentDraft } = useAnswerDraft(question);
+  if (question.hasPartnerAnswered && !hasUnsentDraft) return null;
   return (
     <View style={styles.caption}>
       <AppText variant="detail" color="secondaryText" style={styles.fillingText}>
-        {t('status.awaitingPartner', { name })}
+        {t(hasUnsentDraft ? 'status.unsentDraft' : 'status.awaitingPartner', { name })}
       </AppText>
       <Button
         variant="text"
         size="small"
         icon={PenLine}
-        label={t('common:actions.edit')}
+        label={t(hasUnsentDraft ? 'openDraft' : 'common:actions.edit')}
         onPress={() => openQuestion(question)}
       />
     </View>
@@ -88,9 +92,7 @@ export function AnswerBubbles({ question, partnerName }) {
         </EnterTransition>
       )}
       {hasPartnerAnswered && !ownAnswer && <HiddenAnswerBubble name={partnerName} />}
-      {ownAnswer && !hasPartnerAnswered && (
-        <AwaitingPartnerRow question={question} name={partnerName} />
-      )}
+      {ownAnswer && <EditRow question={question} name={partnerName} />}
     </View>
   );
 }

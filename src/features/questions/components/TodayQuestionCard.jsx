@@ -3,9 +3,9 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
-import { AppText, Button, ButtonRow, Card } from '../../../components';
+import { AppText, Button, ButtonRow, Card, useIsShortScreen } from '../../../components';
 import { formatDayName } from '../../../i18n/formatters';
 import { illustrationColors, radii, spacing, useAppTheme } from '../../../theme';
 import { useOpenQuestion } from '../api';
@@ -13,13 +13,11 @@ import { useAnswerDraft } from '../useAnswerDraft';
 import { AnswerBubbles } from './AnswerBubbles';
 import { BannerDecoration } from './illustrations';
 
-const SHORT_SCREEN_HEIGHT = 700;
-
 function QuestionBanner({ question }) {
   const { t } = useTranslation('questions');
   const { colors } = useAppTheme();
   const { todayDate } = useCalendar();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
     <LinearGradient
       colors={[illustrationColors.night, colors.brandGradientEnd, colors.brandGradientStart]}

@@ -3,7 +3,14 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuestionsAnswerUpdateBody } from '../../../api/generated/schemas';
-import { AppText, Button, Notice, OfflineNotice, ScreenLayout } from '../../../components';
+import {
+  AppText,
+  Button,
+  Notice,
+  OfflineNotice,
+  ScreenLayout,
+  useIsShortScreen,
+} from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { validateValues } from '../../../forms';
 import { formatShortName } from '../../../i18n/formatters';
@@ -21,6 +28,7 @@ const TEXT_SCHEMA = QuestionsAnswerUpdateBody.pick({ text: true });
 function AnswerForm({ navigation, question, microphoneProblem }) {
   const { t } = useTranslation('questions');
   const { haptics } = useDeviceAdapters();
+  const isShortScreen = useIsShortScreen();
   const name = formatShortName(useCurrentUser().partner.displayName);
   const { draft, hasUnsentDraft, clearDraft } = useAnswerDraft(question);
   const transcriptionStatus = useDraftTranscription(question);
@@ -46,7 +54,10 @@ function AnswerForm({ navigation, question, microphoneProblem }) {
   }
 
   const footer = isLocked ? (
-    <Button label={t('common:actions.done')} onPress={closeForm} />
+    <Button
+      label={t(hasUnsentDraft ? 'form.discard' : 'common:actions.done')}
+      onPress={closeForm}
+    />
   ) : (
     <Button
       icon={Send}
@@ -57,7 +68,7 @@ function AnswerForm({ navigation, question, microphoneProblem }) {
   );
   return (
     <ScreenLayout title={t('title')} hasGlow footer={footer}>
-      <AppText role="heading" variant="headline">
+      <AppText role="heading" variant={isShortScreen ? 'title' : 'headline'}>
         {question.text}
       </AppText>
       {isLocked ? (

@@ -15,7 +15,13 @@ export function CardsIllustration() {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignItems: 'center', justifyContent: 'flex-end', width: 264, height: 164 },
+  illustration: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    width: 264,
+    height: 172,
+    paddingBottom: 8,
+  },
   card: { position: 'absolute', width: 120 },
   leftCard: { top: 40, left: 4, transform: [{ rotate: '-16deg' }] },
   rightCard: { top: 40, right: 4, transform: [{ rotate: '16deg' }] },

@@ -7,7 +7,7 @@ import { CANVAS, Dots, HeartShape, StarShape } from '../artwork/shapes';
 import { CardArtwork } from './CardArtwork';
 
 const POCKET_PATH = 'M0 12L150 112L300 12V184a16 16 0 0 1-16 16H16a16 16 0 0 1-16-16Z';
-const POCKET_FOLD_PATH = 'M5 195L138 98q12-8 24 0L295 195q-4 5-11 5H16q-7 0-11-5Z';
+const POCKET_FOLD_PATH = 'M5 195L150 112L295 195q-4 5-11 5H16q-7 0-11-5Z';
 const FLAP_PATH = 'M16 0H284q14 0 16 14L164 120q-14 10-28 0L0 14Q2 0 16 0Z';
 const OPEN_FLAP_PATH = 'M0 16V4L136-84q14-9 28 0L300 4V16Z';
 const SEAL_EDGE_POINTS = Array.from({ length: 12 }, (_, index) => {

@@ -14,6 +14,7 @@ import {
   ScreenLayout,
   TextField,
   useIsKeyboardVisible,
+  useIsShortScreen,
   useSnackbar,
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
@@ -32,6 +33,7 @@ export function SurpriseCardFormScreen({ navigation }) {
   const { haptics } = useDeviceAdapters();
   const showSnackbar = useSnackbar();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsShortScreen() || isKeyboardVisible;
   const sendCard = useSendCard();
   const [id] = useState(() => randomUUID());
   const form = useSchemaForm({
@@ -67,7 +69,7 @@ export function SurpriseCardFormScreen({ navigation }) {
   );
   return (
     <ScreenLayout title={t('write')} hasGlow footer={footer}>
-      <CardFace design={form.values.design} senderName={displayName} isCompact={isKeyboardVisible}>
+      <CardFace design={form.values.design} senderName={displayName} isCompact={isCompact}>
         <TextField
           label={t('form.contentLabel')}
           placeholder={t('form.placeholder')}
