@@ -26,7 +26,7 @@ function SpeakPrompt({ onPress }) {
 }
 
 /** The draft's audio and text. `transcriptionStatus` comes from `useDraftTranscription`. */
-export function AnswerFields({ question, transcriptionStatus, error }) {
+export function AnswerFields({ question, transcriptionStatus, isSending, error }) {
   const { t } = useTranslation('questions');
   const openQuestion = useOpenQuestion();
   const { draft, updateDraft, removeAudio } = useAnswerDraft(question);
@@ -55,6 +55,7 @@ export function AnswerFields({ question, transcriptionStatus, error }) {
         hint={isSpoken ? t(`transcript.${transcriptStatus}`) : undefined}
         textVariant="note"
         multiline
+        readOnly={isSending}
         characterLimit={questionsAnswerUpdateBodyTextMax}
         value={draft.text}
         error={error}

@@ -86,6 +86,7 @@ function AnswerForm({ navigation, question, microphoneProblem }) {
         <AnswerFields
           question={question}
           transcriptionStatus={transcriptionStatus}
+          isSending={sendAnswer.isPending}
           error={isValidating ? textError : undefined}
         />
       )}

@@ -9,7 +9,7 @@ export function CardsIllustration() {
       <CardArtwork design="garden" style={[styles.card, styles.leftCard]} />
       <CardArtwork design="starlight" style={[styles.card, styles.rightCard]} />
       <CardArtwork design="hearts" style={[styles.card, styles.centerCard]} />
-      <Envelope design="sunset" width={138} />
+      <Envelope design="sunset" width={126} />
     </View>
   );
 }
@@ -19,11 +19,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     width: 264,
-    height: 172,
+    height: 150,
     paddingBottom: 8,
   },
-  card: { position: 'absolute', width: 120 },
-  leftCard: { top: 40, left: 4, transform: [{ rotate: '-16deg' }] },
-  rightCard: { top: 40, right: 4, transform: [{ rotate: '16deg' }] },
-  centerCard: { top: 4, left: 72 },
+  card: { position: 'absolute', width: 110 },
+  leftCard: { top: 32, left: 12, transform: [{ rotate: '-16deg' }] },
+  rightCard: { top: 32, right: 12, transform: [{ rotate: '16deg' }] },
+  centerCard: { top: 0, left: 77 },
 });

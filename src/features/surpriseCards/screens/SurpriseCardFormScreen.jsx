@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import Stamp from 'lucide-react-native/icons/stamp';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   SurpriseCardsCreateBody,
@@ -15,7 +15,6 @@ import {
   TextField,
   useIsKeyboardVisible,
   useIsShortScreen,
-  useSnackbar,
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
@@ -31,20 +30,22 @@ export function SurpriseCardFormScreen({ navigation }) {
   const { t } = useTranslation('surpriseCards');
   const { coupleId, displayName, partner } = useCurrentUser();
   const { haptics } = useDeviceAdapters();
-  const showSnackbar = useSnackbar();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useIsShortScreen() || isKeyboardVisible;
   const sendCard = useSendCard();
-  const [id] = useState(() => randomUUID());
+  const lastAttempt = useRef(null);
   const form = useSchemaForm({
     schema: FORM_SCHEMA,
     defaultValues: { content: '', design: surpriseCardsCreateBodyDesignDefault },
     draftKey: `surpriseCards.draft.${coupleId}`,
     async onSubmit(values) {
-      await sendCard.mutateAsync({ id, coupleId, ...values });
+      // A retry reuses its id. Edited text needs a new one, since a failed attempt may be stored.
+      if (lastAttempt.current?.content !== values.content) {
+        lastAttempt.current = { id: randomUUID(), content: values.content };
+      }
+      await sendCard.mutateAsync({ id: lastAttempt.current.id, coupleId, ...values });
       haptics.playSuccess();
-      showSnackbar({ message: t('form.sent') });
-      navigation.navigate('Connect', { tab: 'cards' });
+      if (navigation.isFocused()) navigation.navigate('Connect', { tab: 'cards' });
     },
   });
 
