@@ -22,7 +22,7 @@ test('a thank-you for a recent entry arrives and can be reread', async ({ openAp
   await findText(samPage, 'Alex thanked you').click();
   await expect(findText(samPage, 'Alex says thank you')).toBeVisible();
   await expect(findText(samPage, 'Booked the dentist')).toBeVisible();
-  await findButton(samPage, 'All thank-yous').click();
+  await findButton(samPage, 'See all').click();
   await expect(findButton(samPage, /I kept forgetting/)).toHaveCount(1);
 });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
 import { useAccountValue, useIsOnline, useQueuedWrites } from '../../offline';
-import { useCurrentUser } from '../../session';
+import { useCurrentUser, usePartnerName } from '../../session';
 
 export const FEELING_DRAFT_KEY = 'feelingDraft';
 
@@ -11,7 +11,8 @@ export function useFeelingWrites() {
   const { t } = useTranslation('feelings');
   const writes = useQueuedWrites('feelings');
   const [, setDraft] = useAccountValue(FEELING_DRAFT_KEY);
-  const { id: userId, coupleId, partner } = useCurrentUser();
+  const { id: userId, coupleId } = useCurrentUser();
+  const name = usePartnerName();
   const isOnline = useIsOnline();
   const { haptics } = useDeviceAdapters();
   const showSnackbar = useSnackbar();
@@ -19,7 +20,7 @@ export function useFeelingWrites() {
 
   function showConfirmation(key, onUndo) {
     haptics.playSuccess();
-    showSnackbar({ message: t(`confirmations.${key}`, { name: partner?.displayName }), onUndo });
+    showSnackbar({ message: t(`confirmations.${key}`, { name }), onUndo });
   }
 
   /** Deletes the feeling and stores its fields as the form's draft. */

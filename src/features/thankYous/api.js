@@ -9,7 +9,7 @@ import {
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
 import { useIsOnline, useQueuedWrites, useRecordsWithQueuedWrites } from '../../offline';
-import { useCurrentUser } from '../../session';
+import { getPartnerName, useCurrentUser } from '../../session';
 
 /** Returns `{ query, thankYous }`: sent and received, newest first, queued ones included. */
 export function useThankYous() {
@@ -72,7 +72,7 @@ export function useThankYouWrites() {
       );
       haptics.playSuccess();
       showSnackbar({
-        message: t(isOnline ? 'sent' : 'queued', { name: user.partner.displayName }),
+        message: t(isOnline ? 'sent' : 'queued', { name: getPartnerName(user) }),
         onUndo: () => writes.deleteRecord(id),
       });
     },

@@ -1,4 +1,5 @@
 import { translate } from '../../i18n';
+import { getPartnerName } from '../../session';
 
 function getHeadlineKey(thankYou, viewer) {
   if (thankYou.syncStatus === 'failed') return 'unsent';
@@ -12,7 +13,7 @@ function formatMessage({ text, entry }) {
 
 /** The texts that `viewer` reads. `message` is null for a thank-you that only names an entry. */
 export function describeThankYou(thankYou, viewer) {
-  const name = viewer.partner?.displayName;
+  const name = getPartnerName(viewer);
   return {
     headline: translate(`thankYous:${getHeadlineKey(thankYou, viewer)}`, { name }),
     message: formatMessage(thankYou),

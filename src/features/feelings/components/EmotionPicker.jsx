@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, ErrorText, ScalePressable } from '../../../components';
+import { AppText, ErrorText, ScalePressable, useIsShortScreen } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { AnimatedCharacter } from '../characters/AnimatedCharacter';
@@ -23,6 +23,7 @@ export function EmotionPicker({ value, onChange, error }) {
   const { colors, shadows } = useAppTheme();
   const { haptics } = useDeviceAdapters();
   const width = `${Math.floor(100 / useColumnCount())}%`;
+  const characterSize = useIsShortScreen() ? 42 : 56;
   const selectedStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.primary,
@@ -46,7 +47,11 @@ export function EmotionPicker({ value, onChange, error }) {
             onPress={() => selectEmotion(emotion)}
             style={[styles.option, { width }, emotion === value && selectedStyle]}
           >
-            <AnimatedCharacter emotion={emotion} size={56} isActive={emotion === value} />
+            <AnimatedCharacter
+              emotion={emotion}
+              size={characterSize}
+              isActive={emotion === value}
+            />
             <AppText variant="detailMedium" style={styles.label}>
               {t(`emotions.${emotion}.label`)}
             </AppText>

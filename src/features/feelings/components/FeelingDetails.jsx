@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card, EnterTransition, SyncStatusLabel } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  EnterTransition,
+  SyncStatusLabel,
+  useIsShortScreen,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { AnimatedCharacter } from '../characters/AnimatedCharacter';
 import { useFeelingHeadline } from '../useFeelingHeadline';
@@ -8,26 +14,24 @@ import { IntensityCaption } from './IntensityCaption';
 import { NeedBadge } from './NeedBadge';
 import { ReplyBubble } from './ReplyBubble';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-
 /** The character, headline, note, need and reply, for either partner. `children` follow them. */
 export function FeelingDetails({ feeling, children }) {
   const { t } = useTranslation('feelings');
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const headline = useFeelingHeadline(feeling);
   return (
     <View style={styles.details}>
       <View style={styles.summary}>
-        <AnimatedCharacter emotion={feeling.emotion} size={isCompact ? 84 : 184} />
-        <AppText role="heading" variant={isCompact ? 'title' : 'headline'} align="center">
+        <AnimatedCharacter emotion={feeling.emotion} size={isShortScreen ? 84 : 184} />
+        <AppText role="heading" variant={isShortScreen ? 'title' : 'headline'} align="center">
           {headline}
         </AppText>
         <IntensityCaption feeling={feeling} segmentWidth={18} />
         <SyncStatusLabel record={feeling} />
       </View>
       {feeling.note ? (
-        <Card style={!isCompact && styles.largeCard}>
-          <AppText variant="note" style={!isCompact && styles.largeNote}>
+        <Card style={!isShortScreen && styles.largeCard}>
+          <AppText variant="note" style={!isShortScreen && styles.largeNote}>
             {t('quote', { text: feeling.note })}
           </AppText>
           <NeedBadge need={feeling.need} />

@@ -11,7 +11,7 @@ import {
   TextField,
   useIsKeyboardVisible,
 } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { useEmotionGlow } from '../characters/useEmotionGlow';
 import { useFeelingForm } from '../useFeelingForm';
 import { NEEDS } from '../vocabulary';
@@ -38,7 +38,7 @@ function useScrollToActiveField({ emotion: emotionError, note: noteError }) {
 
 export function FeelingForm() {
   const { t } = useTranslation('feelings');
-  const { partner } = useCurrentUser();
+  const name = usePartnerName();
   const { values, fieldErrors, getFieldProps, submitFeeling } = useFeelingForm();
   const scrollProps = useScrollToActiveField(fieldErrors);
   const glowColor = useEmotionGlow(values.emotion);
@@ -53,10 +53,7 @@ export function FeelingForm() {
         label={t('form.keepPrivate')}
         onPress={() => submitFeeling({ isPrivate: true })}
       />
-      <Button
-        label={t('share', { name: partner.displayName })}
-        onPress={() => submitFeeling({ isPrivate: false })}
-      />
+      <Button label={t('share', { name })} onPress={() => submitFeeling({ isPrivate: false })} />
     </ButtonRow>
   );
 

@@ -3,7 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ScreenLayout, Sheet } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { useEmotionGlow } from '../characters/useEmotionGlow';
 import { FeelingDetails } from './FeelingDetails';
 import { QuickReplies } from './QuickReplies';
@@ -12,7 +12,7 @@ import { ReplyForm } from './ReplyForm';
 export function PartnerFeelingView({ feeling }) {
   const { t } = useTranslation('feelings');
   const navigation = useNavigation();
-  const name = useCurrentUser().partner?.displayName;
+  const name = usePartnerName();
   const glowColor = useEmotionGlow(feeling.emotion);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);

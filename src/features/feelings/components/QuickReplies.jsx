@@ -1,14 +1,15 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, ButtonRow, LabeledField } from '../../../components';
-import { useAppTheme } from '../../../theme';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, IconButton, LabeledField, useIsShortScreen } from '../../../components';
+import { spacing, useAppTheme } from '../../../theme';
 import { useReplyMutation } from '../api';
 import { listQuickReplies } from '../wording';
 
 export function QuickReplies({ feeling, partnerName, onWriteOwn }) {
   const { t } = useTranslation('feelings');
   const { colors } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
   const { mutate, isPending, variables } = useReplyMutation(feeling);
   const [bestReply, ...otherReplies] = listQuickReplies(feeling);
 
@@ -20,26 +21,27 @@ export function QuickReplies({ feeling, partnerName, onWriteOwn }) {
     };
   }
 
+  const writeOwnProps = { icon: PenLine, label: t('reply.writeOwn'), onPress: onWriteOwn };
+  const outline = { borderWidth: 1, borderColor: colors.border };
   return (
     <LabeledField label={t('reply.prompt', { name: partnerName })}>
-      <Button {...getReplyProps(bestReply)} />
+      <View style={styles.firstRow}>
+        <Button style={styles.bestReply} {...getReplyProps(bestReply)} />
+        {isShortScreen && <IconButton variant="tile" style={outline} {...writeOwnProps} />}
+      </View>
       <ButtonRow>
         {otherReplies.map((text) => (
           <Button key={text} variant="tonal" size="medium" {...getReplyProps(text)} />
         ))}
       </ButtonRow>
-      <Button
-        variant="surface"
-        size="medium"
-        icon={PenLine}
-        label={t('reply.writeOwn')}
-        onPress={onWriteOwn}
-        style={[styles.writeOwn, { borderColor: colors.border }]}
-      />
+      {!isShortScreen && (
+        <Button variant="surface" size="medium" style={outline} {...writeOwnProps} />
+      )}
     </LabeledField>
   );
 }
 
 const styles = StyleSheet.create({
-  writeOwn: { borderWidth: 1 },
+  firstRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bestReply: { flex: 1 },
 });

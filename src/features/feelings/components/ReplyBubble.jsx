@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { getPartnerName, useCurrentUser } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 
 /** The reply to `feeling`, in the color of the partner who wrote it. */
@@ -20,7 +20,7 @@ export function ReplyBubble({ feeling }) {
       ]}
     >
       <AppText variant="label" color={tone}>
-        {t(isByViewer ? 'reply.byViewer' : 'reply.byPartner', { name: user.partner?.displayName })}
+        {t(isByViewer ? 'reply.byViewer' : 'reply.byPartner', { name: getPartnerName(user) })}
       </AppText>
       <AppText variant="note">{feeling.reply.text}</AppText>
     </View>

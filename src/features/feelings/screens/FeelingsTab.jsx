@@ -7,7 +7,7 @@ import {
   SoloPrompt,
   StateMessage,
 } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { getPartnerName, useCurrentUser } from '../../../session';
 import { useMarkSeen, useUnreadItems } from '../../unreadItems';
 import { useFeelings } from '../api';
 import { CharacterGroup } from '../characters/CharacterGroup';
@@ -16,13 +16,13 @@ import { TimelineRow } from '../components/TimelineRow';
 export function FeelingsTab() {
   const { t } = useTranslation('feelings');
   const navigation = useNavigation();
-  const { partner } = useCurrentUser();
+  const user = useCurrentUser();
   const { query, feelings } = useFeelings();
   const unreadItems = useUnreadItems();
   // Replies are shown here in full. A feeling stays unread until its own screen is opened.
   useMarkSeen({ kinds: query.data ? ['feeling_reply'] : [] });
 
-  if (!partner) {
+  if (!user.partner) {
     // While solo, `feelings` holds only those that failed to sync.
     return (
       <ScrollContent>
@@ -66,7 +66,7 @@ export function FeelingsTab() {
         <StateMessage
           illustration={<CharacterGroup />}
           title={t('form.heading')}
-          message={t('timeline.emptyMessage', { name: partner.displayName })}
+          message={t('timeline.emptyMessage', { name: getPartnerName(user) })}
           action={expressAction}
         />
       }

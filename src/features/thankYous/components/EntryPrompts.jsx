@@ -7,7 +7,7 @@ import { formatDayName } from '../../../i18n/formatters';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { EntryIcon } from '../../entries';
 
-const PROMPT_WIDTH = 144;
+const PROMPT_WIDTH = 132;
 
 function EntryPrompt({ entry, isSelected, onPress }) {
   const { colors } = useAppTheme();

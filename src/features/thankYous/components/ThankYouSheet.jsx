@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Sheet, StateMessage } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { EnvelopeIllustration } from './EnvelopeIllustration';
 import { ThankYouForm } from './ThankYouForm';
 
@@ -11,13 +11,14 @@ export function ThankYouSheet({ isOpen, onClose }) {
   const { t } = useTranslation('thankYous');
   const navigation = useNavigation();
   const { partner } = useCurrentUser();
+  const name = usePartnerName();
 
   function openPairScreen() {
     onClose();
     navigation.navigate('Pair');
   }
 
-  const title = partner ? t('thank', { name: partner.displayName }) : t('sheet.soloTitle');
+  const title = partner ? t('thank', { name }) : t('sheet.soloTitle');
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose}>
       {partner ? (

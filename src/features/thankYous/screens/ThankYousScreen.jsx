@@ -8,7 +8,7 @@ import {
   SoloPrompt,
   StateMessage,
 } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { getPartnerName, useCurrentUser } from '../../../session';
 import { useMarkSeen } from '../../unreadItems';
 import { useThankYous } from '../api';
 import { EnvelopeIllustration } from '../components/EnvelopeIllustration';
@@ -17,12 +17,12 @@ import { ThankYouSheet } from '../components/ThankYouSheet';
 
 export function ThankYousScreen() {
   const { t } = useTranslation('thankYous');
-  const { partner } = useCurrentUser();
+  const user = useCurrentUser();
   const { query, thankYous } = useThankYous();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useMarkSeen({ kinds: query.data ? ['thank_you'] : [] });
 
-  if (!partner) {
+  if (!user.partner) {
     // While solo, `thankYous` holds only those that failed to sync.
     return (
       <ScreenLayout title={t('title')} hasGlow>
@@ -34,7 +34,7 @@ export function ThankYousScreen() {
     );
   }
 
-  const name = partner.displayName;
+  const name = getPartnerName(user);
   const thankAction = {
     label: t('thank', { name }),
     icon: HandHeart,
