@@ -5,7 +5,7 @@ from typing import Any
 from drf_spectacular.plumbing import get_lib_doc_excludes
 
 from evenkeel.core.camel_case import camelize_name
-from evenkeel.core.serializers import EditSerializer, Serializer
+from evenkeel.core.serializers import AttributeSerializer, EditSerializer, Serializer
 from evenkeel.core.views import ApiView, PublicView
 
 ERROR_SCHEMA = {
@@ -49,4 +49,4 @@ def apply_api_conventions(result: dict[str, Any], **kwargs: Any) -> dict[str, An
 def list_undocumented_base_classes() -> list[type]:
     """Return the classes whose docstrings their subclasses' descriptions must not inherit."""
     library_classes = get_lib_doc_excludes()  # type: ignore[no-untyped-call]
-    return [*library_classes, ApiView, PublicView, Serializer, EditSerializer]
+    return [*library_classes, ApiView, PublicView, Serializer, AttributeSerializer, EditSerializer]

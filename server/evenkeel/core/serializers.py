@@ -24,6 +24,17 @@ class Serializer(serializers.Serializer[Any]):
     """The base of request and response serializers, which declare each field explicitly."""
 
 
+class AttributeSerializer(Serializer):
+    """The base of a long list's items, for which it is several times faster than `Serializer`.
+
+    The fields only name attributes and describe the schema; the JSON encoder formats the values.
+    """
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        fields = self._declared_fields
+        return {name: getattr(instance, field.source or name) for name, field in fields.items()}
+
+
 class CaptureTimeField(serializers.DateTimeField):
     """An instant by the device's clock. A future one is clamped to the present."""
 

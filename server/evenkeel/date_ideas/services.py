@@ -19,6 +19,8 @@ from evenkeel.date_ideas.recommendation import Cost, Partner, RecommendedIdea, r
 
 # An idea that was neither saved nor dismissed can be suggested again after this time.
 REPEAT_INTERVAL = timedelta(days=3)
+# More than the catalog holds. Only a configured language model can exceed it.
+MAX_EXCLUDED_IDEA_COUNT = 500
 
 
 def generate_date_ideas(*, user: User, couple_id: UUID, budget: str, city: str) -> None:
@@ -47,7 +49,8 @@ def _recommend_unseen_ideas(couple: Couple, budget: Cost, city: str) -> list[Rec
     ideas.filter(
         rank=None, saved=False, dismissed=False, created_at__lt=now - REPEAT_INTERVAL
     ).delete()
-    excluded_keys = list(ideas.order_by("-created_at").values_list("key", flat=True))
+    newest_ideas = ideas.order_by("-created_at")[:MAX_EXCLUDED_IDEA_COUNT]
+    excluded_keys = list(newest_ideas.values_list("key", flat=True))
     partners = [Partner(user.display_name, user.interests) for user in couple.current_members.all()]
     release_database_connection()
     return recommend_date_ideas(

@@ -3,7 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from evenkeel.ai.tagging import GENERIC_ICON_BY_AREA, Area, Tag, TaskIcon
-from evenkeel.core.serializers import CaptureTimeField, EditSerializer, Serializer
+from evenkeel.core.serializers import (
+    AttributeSerializer,
+    CaptureTimeField,
+    EditSerializer,
+    Serializer,
+)
 from evenkeel.entries.frequent_tasks import FrequentTask
 from evenkeel.entries.models import MAX_MINUTES, MAX_TITLE_LENGTH, Entry, EntrySource, TagSource
 from evenkeel.entries.repeats import score_task_by_hour
@@ -22,7 +27,7 @@ class SuggestionSerializer(Serializer):
     icon = serializers.ChoiceField(ICONS)
 
 
-class EntrySerializer(SuggestionSerializer):
+class EntrySerializer(AttributeSerializer, SuggestionSerializer):
     id = serializers.UUIDField()
     couple_id = serializers.UUIDField(allow_null=True)
     user_id = serializers.UUIDField()

@@ -21,7 +21,13 @@ from evenkeel.entries.suggestions import choose_icon, compute_title_digest, sugg
 
 
 @transaction.atomic
-def create_entry(
+def create_entry(*, user: User, id: UUID, **fields: Any) -> Entry:
+    """Store an entry once per `id`. `fields` are the parameters of `insert_entry`."""
+    existing_entry = find_repeated_create(Entry, user=user, record_id=id)
+    return existing_entry or insert_entry(user=user, id=id, **fields)
+
+
+def insert_entry(
     *,
     user: User,
     id: UUID,
@@ -36,10 +42,7 @@ def create_entry(
     tag_source: str | None = None,
     is_title_hidden: bool = False,
 ) -> Entry:
-    """Store an entry once per `id`, filling the omitted fields from the suggestion."""
-    if existing_entry := find_repeated_create(Entry, user=user, record_id=id):
-        return existing_entry
-
+    """Store a new entry in the caller's transaction. The suggestion fills the omitted fields."""
     if not (minutes and area and tag and icon and tag_source):
         suggestion = suggest_locally(user=user, title=title)
         minutes = minutes or suggestion.minutes

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from evenkeel.core.serializers import Serializer
+from evenkeel.core.serializers import AttributeSerializer, Serializer
 from evenkeel.entries.models import MAX_MINUTES, MAX_TITLE_LENGTH
 from evenkeel.entries.serializers import SuggestionSerializer
 from evenkeel.help_requests.models import RequestStatus
@@ -23,7 +23,7 @@ class RequestSuggestionQuerySerializer(Serializer):
     is_offer = serializers.BooleanField(required=False)
 
 
-class HelpRequestSerializer(RequestSuggestionSerializer):
+class HelpRequestSerializer(AttributeSerializer, RequestSuggestionSerializer):
     id = serializers.UUIDField()
     couple_id = serializers.UUIDField()
     from_user_id = serializers.UUIDField(help_text="The partner who gets help.")

@@ -6,15 +6,16 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from rest_framework.exceptions import NotFound
 
 from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
 from evenkeel.core.events import publish_event
 from evenkeel.core.records import find_repeated_create
 from evenkeel.couples.models import Couple
-from evenkeel.couples.selectors import CoupleEndedError, list_couple_records, lock_active_couple
+from evenkeel.couples.selectors import CoupleEndedError, lock_active_couple
 from evenkeel.entries.models import EntrySource, TagSource
-from evenkeel.entries.services import create_entry, delete_entry
+from evenkeel.entries.services import delete_entry, insert_entry
 from evenkeel.entries.suggestions import suggest_locally
 from evenkeel.help_requests.models import UNFINISHED_STATUSES, HelpRequest, RequestStatus
 from evenkeel.help_requests.selectors import list_open_requests
@@ -114,7 +115,7 @@ def complete_request(*, user: User, request_id: UUID) -> HelpRequest:
     if request.status == RequestStatus.DONE:
         return request
     _require_open_or_accepted(request)
-    entry = create_entry(
+    entry = insert_entry(
         user=user,
         id=uuid4(),
         couple_id=request.couple_id,
@@ -172,10 +173,12 @@ def close_open_requests(*, couple: Couple) -> None:
 
 def _lock_request(user: User, **conditions: UUID | User) -> HelpRequest:
     """Lock the user's couple and return its request that meets `conditions`, or answer 404."""
-    if couple := user.active_couple:
-        lock_active_couple(user=user, couple_id=couple.id)
-    requests = list_couple_records(HelpRequest, viewer=user).select_related("couple")
-    return get_object_or_404(requests, **conditions)
+    if user.active_couple is None:
+        raise NotFound
+    couple = lock_active_couple(user=user, couple_id=user.active_couple.id)
+    request = get_object_or_404(HelpRequest, couple=couple, **conditions)
+    request.couple = couple
+    return request
 
 
 def _require_open(request: HelpRequest) -> None:

@@ -13,8 +13,8 @@ def save_and_announce(pact: Pact, *, user: User, change: PactChange) -> None:
     pact.changed_by = user
     pact.save()
     if pact.status == PactStatus.ACTIVE:  # An unread skip is still relevant.
-        remove_unread_items(item_id=pact.id, kind=UnreadKind.PACT_PROPOSAL)
-        remove_unread_items(item_id=pact.id, kind=UnreadKind.PACT_UPDATE)
+        outdated_kinds = [UnreadKind.PACT_PROPOSAL, UnreadKind.PACT_UPDATE]
+        remove_unread_items(item_id=pact.id, kinds=outdated_kinds)
     else:
         remove_unread_items(item_id=pact.id)
     is_proposal = pact.status == PactStatus.PROPOSED

@@ -12,7 +12,7 @@ from evenkeel.core.errors import DomainError
 from evenkeel.core.records import find_repeated_create
 from evenkeel.couples.selectors import CoupleEndedError, lock_active_couple
 from evenkeel.entries.models import Entry, EntrySource
-from evenkeel.entries.services import create_entry
+from evenkeel.entries.services import insert_entry
 from evenkeel.pacts.announcements import publish_pact_event, save_and_announce
 from evenkeel.pacts.models import Pact, PactChange, PactCompletion, PactSkip, PactStatus
 from evenkeel.pacts.schedule import get_today
@@ -40,7 +40,7 @@ def complete_occurrence(
     try:
         couple = lock_active_couple(user=user, couple_id=couple_id)
     except CoupleEndedError:
-        return create_entry(**entry_fields)
+        return insert_entry(**entry_fields)
 
     pact = get_pact(viewer=user, pact_id=pact_id)
     if pact.agreed_on is None:
@@ -48,7 +48,7 @@ def complete_occurrence(
     if PactCompletion.objects.filter(pact=pact, date=date).exists():
         # The app drops a queued write that gets a 410, instead of marking it failed.
         raise DomainError("occurrence_done", "The occurrence is already completed.", status=410)
-    entry = create_entry(**entry_fields)
+    entry = insert_entry(**entry_fields)
     PactCompletion.objects.create(couple=couple, user=user, pact=pact, date=date, entry=entry)
     _withdraw_resolved_skip_notice(pact)
     publish_pact_event(pact)
@@ -68,7 +68,7 @@ def skip_occurrence(*, user: User, pact_id: UUID, date: date) -> None:
         date=date,
         defaults={"couple": pact.couple, "user_id": pact.owner_user_id, "taken_by": None},
     )
-    remove_unread_items(item_id=pact.id, kind=UnreadKind.PACT_UPDATE)
+    remove_unread_items(item_id=pact.id, kinds=[UnreadKind.PACT_UPDATE])
     notify_partner(sender=user, kind=UnreadKind.PACT_SKIP, item_id=pact.id)
     publish_pact_event(pact)
 
@@ -111,4 +111,4 @@ def _withdraw_resolved_skip_notice(pact: Pact) -> None:
     completed_dates = PactCompletion.objects.filter(**upcoming).values("date")
     open_skips = PactSkip.objects.filter(**upcoming, taken_by=None)
     if not open_skips.exclude(date__in=completed_dates).exists():
-        remove_unread_items(item_id=pact.id, kind=UnreadKind.PACT_SKIP)
+        remove_unread_items(item_id=pact.id, kinds=[UnreadKind.PACT_SKIP])

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenkeel.core.serializers import Serializer, WallClockField
+from evenkeel.core.serializers import AttributeSerializer, Serializer, WallClockField
 from evenkeel.entries.models import MAX_MINUTES, MAX_TITLE_LENGTH
 from evenkeel.entries.serializers import (
     EntryFieldsSerializer,
@@ -81,7 +81,7 @@ class PactCompletionSerializer(Serializer):
     user_id = serializers.UUIDField()
 
 
-class OccurrenceSerializer(OccurrenceDateSerializer):
+class OccurrenceSerializer(AttributeSerializer, OccurrenceDateSerializer):
     pact_id = serializers.UUIDField()
     starts_at = serializers.DateTimeField()
     alert_at = serializers.DateTimeField()
@@ -91,8 +91,7 @@ class OccurrenceSerializer(OccurrenceDateSerializer):
     completion = PactCompletionSerializer(allow_null=True)
 
     def to_representation(self, instance: Occurrence) -> dict[str, Any]:
-        """Leave the values to the JSON encoder, which is faster for a list of this length."""
-        data = dict(vars(instance))
+        data = super().to_representation(instance)
         if instance.completion:
             data["completion"] = self.fields["completion"].to_representation(instance.completion)
         return data

@@ -1,6 +1,7 @@
+from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import Q
+from django.db import connection
 
 from evenkeel.accounts.models import User
 from evenkeel.core.events import publish_event
@@ -9,6 +10,15 @@ from evenkeel.push.models import PendingPush
 from evenkeel.push.services import queue_push
 from evenkeel.unread_items.kinds import PUSH_BODY_BY_KIND, UnreadKind
 from evenkeel.unread_items.models import UnreadItem
+
+# Most writes run this statement, for which the ORM would need three queries.
+REMOVE_ITEMS_SQL = """
+    WITH removed_pushes AS (
+        DELETE FROM push_pendingpush WHERE item_id = %(item_id)s AND kind = ANY(%(kinds)s)
+    )
+    DELETE FROM unread_items_unreaditem WHERE item_id = %(item_id)s AND kind = ANY(%(kinds)s)
+    RETURNING recipient_id
+"""
 
 
 def notify_partner(*, sender: User, kind: UnreadKind, item_id: UUID) -> None:
@@ -47,22 +57,18 @@ def add_unread_item(
         )
 
 
-def remove_unread_items(*, item_id: UUID, kind: UnreadKind | None = None) -> None:
-    """Withdraw a record's unread items and undelivered pushes: all, or those of one `kind`."""
-    condition = Q(item_id=item_id, kind=kind) if kind else Q(item_id=item_id)
-    recipient_ids = list(UnreadItem.objects.filter(condition).values_list("recipient", flat=True))
+def remove_unread_items(*, item_id: UUID, kinds: Iterable[UnreadKind] = UnreadKind) -> None:
+    """Withdraw a record's unread items and undelivered pushes: all, or those of `kinds`."""
+    with connection.cursor() as cursor:
+        cursor.execute(REMOVE_ITEMS_SQL, {"item_id": item_id, "kinds": list(map(str, kinds))})
+        recipient_ids = [recipient_id for (recipient_id,) in cursor.fetchall()]
     if recipient_ids:
-        _delete_items_and_pushes(condition)
         publish_event(resource="unread-items", record_id=item_id, user_ids=recipient_ids)
 
 
 def mark_items_seen(*, user: User, item_ids: list[UUID]) -> None:
-    """Remove the user's unread items for the records that they opened."""
-    if _delete_items_and_pushes(Q(recipient=user, item_id__in=item_ids)):
+    """Remove the user's unread items and undelivered pushes for the records that they opened."""
+    PendingPush.objects.filter(recipient=user, item_id__in=item_ids).delete()
+    item_count, _ = UnreadItem.objects.filter(recipient=user, item_id__in=item_ids).delete()
+    if item_count:
         publish_event(resource="unread-items", record_id=item_ids[0], user_ids=[user.id])
-
-
-def _delete_items_and_pushes(condition: Q) -> int:
-    PendingPush.objects.filter(condition).delete()
-    item_count, _ = UnreadItem.objects.filter(condition).delete()
-    return item_count

@@ -71,7 +71,7 @@ def test_sender_cannot_mark_an_item_seen(send_item, owner_client, partner_client
 def test_removal_by_kind_keeps_other_kinds(send_item, partner_client):
     send_item(UnreadKind.PACT_PROPOSAL)
     send_item(UnreadKind.PACT_SKIP)
-    remove_unread_items(item_id=ITEM_ID, kind=UnreadKind.PACT_PROPOSAL)
+    remove_unread_items(item_id=ITEM_ID, kinds=[UnreadKind.PACT_PROPOSAL])
     assert list_kinds(partner_client) == ["pact_skip"]
 
 
