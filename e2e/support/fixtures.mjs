@@ -54,6 +54,10 @@ export const test = baseTest.extend({
       await context.addInitScript(initializePage, { serverUrl: SERVER_URL, credentials });
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
+      // React logs an error that the error boundary catches.
+      page.on('console', (message) => {
+        if (/^\w*Error: /.test(message.text())) pageErrors.push(message.text());
+      });
       await beforeLoad?.(page);
       await page.goto(path);
       return page;

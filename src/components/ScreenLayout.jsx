@@ -1,4 +1,4 @@
-import { use, useEffect } from 'react';
+import { use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useAppTheme } from '../theme';
@@ -11,10 +11,16 @@ import { useBottomInset } from './useBottomInset';
 
 function Footer({ paddingBottom, children }) {
   const { store } = use(SnackbarContext);
-  useEffect(() => () => store.setState({ footerHeight: 0 }), [store]);
+  const { isFocused } = useScreen();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    store.setState({ footerHeight });
+    return () => store.setState({ footerHeight: 0 });
+  }, [store, isFocused, footerHeight]);
   return (
     <View
-      onLayout={(event) => store.setState({ footerHeight: event.nativeEvent.layout.height })}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[styles.footer, { paddingBottom }]}
     >
       {children}

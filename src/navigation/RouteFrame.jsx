@@ -1,4 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -22,9 +27,13 @@ function BackSwipeEdge() {
   );
 }
 
-/** Applies a route's `presentation`. Only tabs stay mounted while another route is shown. */
+/** Applies a route's `presentation`. Tabs stay mounted, and so do screens that Back returns to. */
 export function RouteFrame({ route, children }) {
   const isFocused = useIsFocused();
+  const { key } = useRoute();
+  const isInBackStack = useNavigationState(({ history }) =>
+    history.some((item) => item.key === key),
+  );
   const { presentation } = route;
   const screen = useMemo(
     () => ({ presentation, isFocused, hasFloatingBar: hasFloatingBar({ presentation }) }),
@@ -32,7 +41,7 @@ export function RouteFrame({ route, children }) {
   );
 
   if (presentation === 'tab') return <ScreenContext value={screen}>{children}</ScreenContext>;
-  if (!isFocused) return null;
+  if (!isFocused && !isInBackStack) return null;
   return (
     <ScreenContext value={screen}>
       <EnterTransition style={styles.screen}>{children}</EnterTransition>
