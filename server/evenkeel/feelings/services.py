@@ -36,6 +36,8 @@ def create_feeling(
     created_at: datetime | None = None,
 ) -> Feeling:
     if existing_feeling := find_repeated_create(Feeling, user=user, record_id=id):
+        # The response holds the partner's reply, which is withdrawn when the couple ends.
+        lock_active_couple(user=user, couple_id=existing_feeling.couple_id)
         return existing_feeling
     created_at = created_at or timezone.now()
     feeling = Feeling.objects.create(

@@ -33,6 +33,8 @@ def create_thank_you(
     the entry, so that the text is not lost.
     """
     if existing_thank_you := find_repeated_create(ThankYou, user=user, record_id=id):
+        # The response holds the partner's entry, which is withdrawn when the couple ends.
+        lock_active_couple(user=user, couple_id=existing_thank_you.couple_id)
         return existing_thank_you
     couple = lock_active_couple(user=user, couple_id=couple_id)
     entry = _lock_partner_entry(user, entry_id) if entry_id else None
