@@ -2,8 +2,11 @@
 
 from typing import Any
 
+from cryptography.fernet import Fernet, MultiFernet
+from django.core.exceptions import ImproperlyConfigured
 from environ import Env
 
+MIN_SECRET_LENGTH = 32
 AI_CAPABILITIES = ("tagging", "story_text", "story_image", "date_ideas", "transcription")
 KNOWN_IDENTITY_PROVIDERS = {
     "apple": {
@@ -19,6 +22,23 @@ KNOWN_IDENTITY_PROVIDERS = {
 }
 
 env = Env()
+
+
+def read_secret(name: str) -> str:
+    secret: str = env.str(name)
+    if len(secret.strip()) < MIN_SECRET_LENGTH:
+        raise ImproperlyConfigured(f"{name} must have at least {MIN_SECRET_LENGTH} characters")
+    return secret
+
+
+def read_encryption_keys() -> list[str]:
+    keys: list[str] = env.list("ENCRYPTION_KEYS")
+    try:
+        MultiFernet([Fernet(key) for key in keys])
+    except ValueError as error:
+        message = "ENCRYPTION_KEYS must be a comma-separated list of one or more Fernet keys"
+        raise ImproperlyConfigured(message) from error
+    return keys
 
 
 def read_ai_endpoints() -> dict[str, dict[str, str]]:

@@ -1,18 +1,21 @@
 """Production settings. A missing variable without a default stops the process at startup."""
 
-from django.core.exceptions import ImproperlyConfigured
-
 from config.base_settings import *  # noqa: F403
-from config.environment import build_channel_layers, build_databases, env, read_identity_providers
+from config.environment import (
+    build_channel_layers,
+    build_databases,
+    env,
+    read_encryption_keys,
+    read_identity_providers,
+    read_secret,
+)
 from config.log_format import build_logging
 
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = read_secret("SECRET_KEY")
 # Fernet keys, newest first: the first encrypts, and all of them decrypt.
-ENCRYPTION_KEYS = env.list("ENCRYPTION_KEYS")
+ENCRYPTION_KEYS = read_encryption_keys()
 # The HMAC key of the digests by which encrypted text is looked up.
-DIGEST_KEY = env.str("DIGEST_KEY")
-if not (SECRET_KEY and ENCRYPTION_KEYS and DIGEST_KEY):
-    raise ImproperlyConfigured("SECRET_KEY, ENCRYPTION_KEYS and DIGEST_KEY must not be empty")
+DIGEST_KEY = read_secret("DIGEST_KEY")
 
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 SECURE_SSL_REDIRECT = True

@@ -1,11 +1,13 @@
 import logging
 import os
+import runpy
 import secrets
 import subprocess
 import sys
 
 import pytest
 from cryptography.fernet import Fernet
+from django.core.exceptions import ImproperlyConfigured
 
 from config.base_settings import BASE_DIR
 from config.celery import celery_app
@@ -47,6 +49,14 @@ def test_server_refuses_to_start_without_a_secret(name):
     result = run_deployment_check(**{name: ""})
     assert result.returncode != 0
     assert name in result.stderr
+
+
+@pytest.mark.parametrize("name", ["SECRET_KEY", "ENCRYPTION_KEYS", "DIGEST_KEY"])
+def test_settings_refuse_a_malformed_secret(monkeypatch, name):
+    for variable, value in (PRODUCTION_ENVIRONMENT | {name: "change-me"}).items():
+        monkeypatch.setenv(variable, value)
+    with pytest.raises(ImproperlyConfigured, match=name):
+        runpy.run_module("config.settings")
 
 
 def test_only_configured_ai_endpoints_are_present(monkeypatch):
