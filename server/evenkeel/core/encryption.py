@@ -3,7 +3,7 @@
 import hmac
 from functools import cache
 
-from cryptography.fernet import Fernet, MultiFernet
+from cryptography.fernet import Fernet, InvalidToken, MultiFernet
 from django.conf import settings
 
 
@@ -15,6 +15,15 @@ def encrypt_bytes(plaintext: bytes) -> bytes:
 def decrypt_bytes(ciphertext: bytes | str) -> bytes:
     """Decrypt with any of ENCRYPTION_KEYS; raises `InvalidToken` when none fits."""
     return _build_cipher(*settings.ENCRYPTION_KEYS).decrypt(ciphertext)
+
+
+def reencrypt_bytes(ciphertext: bytes | str) -> bytes | None:
+    """Return `ciphertext` under the first of ENCRYPTION_KEYS, or None if it already is."""
+    try:
+        _build_cipher(settings.ENCRYPTION_KEYS[0]).decrypt(ciphertext)
+    except InvalidToken:
+        return _build_cipher(*settings.ENCRYPTION_KEYS).rotate(ciphertext)
+    return None
 
 
 def compute_digest(text: str) -> str:

@@ -53,5 +53,6 @@ class Feeling(CoupleRecord):
 
 
 class FeelingReply(UserRecord):
-    feeling = models.OneToOneField(Feeling, models.CASCADE, related_name="reply")
+    # NULL after the purge of the feeling's author, so that the reply can still be exported.
+    feeling = models.OneToOneField(Feeling, models.CASCADE, null=True, related_name="reply")
     text = EncryptedTextField()
