@@ -27,6 +27,221 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /api/v1/archives:
+    get:
+      operationId: archives_list
+      description: One archive for each couple that the caller's partner left, unless
+        it is empty.
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ArchiveList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}:
+    delete:
+      operationId: archives_destroy
+      description: Hide the archive for good. Each author can still export their own
+        records.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}/gratitude:
+    get:
+      operationId: archives_gratitude_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArchivedNoteList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}/moments:
+    get:
+      operationId: archives_moments_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArchivedMomentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}/moments/{record}/photo:
+    get:
+      operationId: archives_moments_photo_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: record
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}/stories:
+    get:
+      operationId: archives_stories_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArchivedStoryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}/stories/{record}/image:
+    get:
+      operationId: archives_stories_image_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: record
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/archives/{id}/thank-yous:
+    get:
+      operationId: archives_thank_yous_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - archives
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArchivedNoteList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /api/v1/auth/login:
     post:
       operationId: auth_login_create
@@ -303,6 +518,29 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/JoinRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/couples/leave:
+    post:
+      operationId: couples_leave_create
+      description: End the couple for both partners, at once and for good.
+      tags:
+      - couples
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveRequest'
         required: true
       security:
       - tokenAuth: []
@@ -1063,6 +1301,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/me/delete:
+    post:
+      operationId: me_delete_create
+      description: Close the account at once, and start the job that purges its records
+        and files.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReauthenticationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /api/v1/me/export:
+    post:
+      operationId: me_export_create
+      description: A ZIP of everything that the caller authored.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReauthenticationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2351,6 +2631,109 @@ components:
       required:
       - coupleId
       - text
+    Archive:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        partnerName:
+          type: string
+          description: Empty once that account is purged.
+        pairedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+        sections:
+          type: array
+          items:
+            enum:
+            - moments
+            - gratitude
+            - thank-yous
+            - stories
+            type: string
+          readOnly: true
+          description: The sections that hold a record.
+      required:
+      - endedAt
+      - id
+      - pairedAt
+      - partnerName
+      - sections
+    ArchiveList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Archive'
+      required:
+      - results
+    ArchivedMoment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        photoAspectRatio:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: Null without a photo.
+      required:
+      - createdAt
+      - id
+      - photoAspectRatio
+      - text
+      - userId
+    ArchivedNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - text
+      - userId
+    ArchivedStory:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        weekKey:
+          type: string
+        title:
+          type: string
+        text:
+          type: string
+      required:
+      - id
+      - text
+      - title
+      - weekKey
     Calendar:
       type: object
       properties:
@@ -3195,6 +3578,14 @@ components:
       required:
       - generationsLeft
       - results
+    LeaveRequest:
+      type: object
+      properties:
+        coupleId:
+          type: string
+          format: uuid
+      required:
+      - coupleId
     LoginRequest:
       type: object
       properties:
@@ -3877,6 +4268,48 @@ components:
       - time
       - title
       - weekdays
+    PaginatedArchivedMomentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArchivedMoment'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedArchivedNoteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArchivedNote'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedArchivedStoryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArchivedStory'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedDateIdeaList:
       type: object
       required:
@@ -4341,6 +4774,24 @@ components:
       required:
       - next
       - results
+    ReauthenticationRequest:
+      type: object
+      description: Either `password`, or `provider` with an `idToken` that has a fresh
+        nonce.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 4096
     RecordingRequest:
       type: object
       properties:
