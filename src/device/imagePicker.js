@@ -1,8 +1,10 @@
 import {
+  getCameraPermissionsAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { ensurePermission } from './ensurePermission';
 
 const PHOTO_OPTIONS = { mediaTypes: ['images'], quality: 0.8, shouldDownloadFromNetwork: true };
 
@@ -17,5 +19,9 @@ export const imagePicker = {
   /** The system's photo picker needs no permission. */
   choosePhoto: async () => readPickedPhoto(await launchImageLibraryAsync(PHOTO_OPTIONS)),
   takePhoto: async () => readPickedPhoto(await launchCameraAsync(PHOTO_OPTIONS)),
-  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+  requestCameraPermission: () =>
+    ensurePermission({
+      getPermission: getCameraPermissionsAsync,
+      requestPermission: requestCameraPermissionsAsync,
+    }),
 };

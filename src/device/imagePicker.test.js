@@ -2,6 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { imagePicker } from './imagePicker';
 
 jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: async () => ({ status: 'undetermined', granted: false }),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),

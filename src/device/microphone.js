@@ -1,16 +1,24 @@
 import {
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
 import { useMemo } from 'react';
+import { ensurePermission } from './ensurePermission';
 
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
+};
+// Other apps' audio is paused, because the microphone would record it.
+const RECORDING_AUDIO_MODE = {
+  allowsRecording: true,
+  playsInSilentMode: true,
+  interruptionMode: 'doNotMix',
 };
 const SILENCE_DECIBELS = -55;
 
@@ -20,7 +28,9 @@ function useRecorder() {
     () => ({
       /** The native recorder stops by itself after `maxDurationSeconds`. */
       async startRecording({ maxDurationSeconds }) {
-        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        // A recorder that failed to start is still prepared, and Android refuses a second prepare.
+        if (recorder.getStatus().canRecord) await recorder.stop();
+        await setAudioModeAsync(RECORDING_AUDIO_MODE);
         // Without options, iOS records over the previous file.
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         recorder.record({ forDuration: maxDurationSeconds });
@@ -46,6 +56,10 @@ function useRecorder() {
 }
 
 export const microphone = {
-  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+  requestPermission: () =>
+    ensurePermission({
+      getPermission: getRecordingPermissionsAsync,
+      requestPermission: requestRecordingPermissionsAsync,
+    }),
   useRecorder,
 };

@@ -8,7 +8,7 @@ jest.mock('expo-audio', () => ({
   useAudioRecorder: jest.fn(),
 }));
 
-function renderRecorder(nativeStatus) {
+function renderRecorder(nativeStatus = { canRecord: false }) {
   const nativeRecorder = {
     uri: 'file:///cache/recording.m4a',
     prepareToRecordAsync: jest.fn(),
@@ -26,6 +26,12 @@ test('each recording is prepared with options, so that it gets its own file', as
   expect(nativeRecorder.prepareToRecordAsync).toHaveBeenCalledWith(
     expect.objectContaining({ extension: '.m4a', isMeteringEnabled: true }),
   );
+});
+
+test('a recorder that an earlier failure left prepared is reset first', async () => {
+  const { nativeRecorder, recorder } = renderRecorder({ canRecord: true });
+  await recorder.startRecording({ maxDurationSeconds: 63 });
+  expect(nativeRecorder.stop).toHaveBeenCalledTimes(1);
 });
 
 test('stopping releases the audio session', async () => {

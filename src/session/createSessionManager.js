@@ -4,9 +4,14 @@ import { createAnonymousSession, openUserSession } from './openSession';
 
 export const CREDENTIALS_KEY = 'evenkeel.credentials';
 
+// Android can mount the app again without restarting JavaScript. The earlier session must then end,
+// or its write queue would overwrite the new one's stored operations.
+let previousStore = null;
+
 /** Restores the stored session without a request. `store` holds the current `{ session }`. */
 export async function createSessionManager({ serverUrl, deviceAdapters, onWriteError }) {
   const { secureStorage, notifications } = deviceAdapters;
+  previousStore?.getState().session.releaseResources?.();
 
   function openSession(credentials) {
     if (!credentials) return createAnonymousSession({ serverUrl, deviceAdapters });
@@ -46,6 +51,7 @@ export async function createSessionManager({ serverUrl, deviceAdapters, onWriteE
   const storedCredentials = JSON.parse(await secureStorage.getItem(CREDENTIALS_KEY));
   const initialSession = await openSession(storedCredentials);
   const store = createStore(() => ({ session: initialSession }));
+  previousStore = store;
 
   return { store, signIn, signOut };
 }

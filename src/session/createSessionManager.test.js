@@ -50,6 +50,18 @@ test('queued entries survive a restart and sync once each', async () => {
   expect(server.listRequests('post', '/entries')).toHaveLength(3);
 });
 
+test('a second launch in the same runtime stops the first launch’s queue', async () => {
+  queueEntry();
+  server.setHandler('post', '/entries', () => buildErrorResponse(503, 'unavailable'));
+  await sendQueuedWrites();
+  const requestCount = server.listRequests('post', '/entries').length;
+
+  await launchApp();
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(server.listRequests('post', '/entries')).toHaveLength(requestCount);
+});
+
 test('a 401 signs the user out', async () => {
   await expireSessionWithQueuedEntry();
   expect(getSession().userId).toBeNull();
