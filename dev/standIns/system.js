@@ -11,4 +11,7 @@ export const system = {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;
   },
+
+  // A browser has no back key.
+  interceptBackKey: () => () => {},
 };

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -26,9 +27,14 @@ export function LabeledField({ label, accessory, hint, error, style, children })
 }
 
 export function ErrorText({ message, align }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="detailMedium" color="error" align={align}>
+    <AppText role="alert" variant="detailMedium" color="error" align={align}>
       {message}
     </AppText>
   );

@@ -1,14 +1,20 @@
-import { createContext, use } from 'react';
+import { createContext, use, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 /** The bottom padding that a screen's scrolling content needs. */
 export const ScrollInsetContext = createContext(0);
 
 /** A scrolling column with the screen's gutter and spacing. */
-export function ScrollContent(props) {
+export function ScrollContent({ ref, ...props }) {
+  const ownRef = useRef(null);
+  const scrollViewRef = ref ?? ownRef;
+  const handleLayout = useScrollToFocusedInput(scrollViewRef);
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={handleLayout}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       tabIndex={0}

@@ -1,16 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
+import { FullScreenModal } from './FullScreenModal';
 import { IconButton } from './IconButton';
 import { useScreen } from './ScreenContext';
 import { useBottomInset } from './useBottomInset';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const CLOSED_OFFSET = 320;
 const CLOSE_DRAG_DISTANCE = 90;
@@ -19,6 +20,8 @@ function SheetPanel({ isOpen, title, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const paddingBottom = useBottomInset();
+  const scrollViewRef = useRef(null);
+  const handleLayout = useScrollToFocusedInput(scrollViewRef);
   const offset = useSharedValue(CLOSED_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -52,6 +55,8 @@ function SheetPanel({ isOpen, title, onClose, children }) {
         </View>
       </GestureDetector>
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={handleLayout}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -71,32 +76,26 @@ export function Sheet(props) {
   const { isFocused } = useScreen();
   const insets = useSafeAreaInsets();
   return (
-    <Portal>
-      <Modal
-        visible={props.isOpen && isFocused}
-        onDismiss={props.onClose}
-        overlayAccessibilityLabel={t('actions.dismissSheet')}
-        style={styles.modal}
-        contentContainerStyle={styles.modalContent}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={props.onClose}
-            style={[styles.fill, { minHeight: insets.top + spacing.md }]}
-          />
-          <SheetPanel {...props} />
-        </KeyboardAvoidingView>
-      </Modal>
-    </Portal>
+    <FullScreenModal
+      visible={props.isOpen && isFocused}
+      onDismiss={props.onClose}
+      overlayAccessibilityLabel={t('actions.dismissSheet')}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={props.onClose}
+          style={[styles.fill, { minHeight: insets.top + spacing.md }]}
+        />
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+    </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  modal: { marginTop: 0, marginBottom: 0, overflow: 'hidden' },
-  modalContent: { flex: 1, shadowOpacity: 0, elevation: 0 },
   panel: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: {
     alignSelf: 'center',

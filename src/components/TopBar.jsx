@@ -2,18 +2,30 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDeviceAdapters } from '../device';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useScreen } from './ScreenContext';
+
+function useBackKey(onBack) {
+  const { system } = useDeviceAdapters();
+  const isActive = useScreen().isFocused && Boolean(onBack);
+  const handleBackKey = useEffectEvent(() => onBack());
+  useEffect(() => {
+    if (isActive) return system.interceptBackKey(() => handleBackKey());
+  }, [system, isActive]);
+}
 
 function NavigationButton({ onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { presentation } = useScreen();
   const goBack = onBack ?? navigation.goBack;
+  useBackKey(onBack);
 
   if (presentation === 'tab') {
     const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());

@@ -10,6 +10,7 @@ export { ChoiceGroup } from './ChoiceGroup';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateTimePrompt } from './DateTimePrompt';
 export { EnterTransition } from './EnterTransition';
+export { FullScreenModal } from './FullScreenModal';
 export { GlowBackground } from './GlowBackground';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

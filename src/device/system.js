@@ -1,8 +1,18 @@
-import { Appearance, Linking } from 'react-native';
+import { Appearance, BackHandler, Linking } from 'react-native';
 
 export const system = {
   openSettings: () => Linking.openSettings(),
+
   /** Applies 'system', 'light' or 'dark' to native views such as the keyboard and pickers. */
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+
+  /** Android's back key calls `onPress` instead of navigating, until the returned function runs. */
+  interceptBackKey(onPress) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  },
 };

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 import { CalendarProvider } from '../calendar/CalendarProvider';
+import { ModalHost } from '../components/FullScreenModal';
 import { SnackbarHost } from '../components/SnackbarHost';
 import { TimezoneSync } from '../features/accounts';
 import { AppLockGuard } from '../features/appLock';
@@ -27,9 +27,9 @@ function buildLinkingOptions(routes) {
 function ScreenLayers({ routes }) {
   return (
     <>
-      <Portal.Host>
+      <ModalHost>
         <AppNavigator key={routes[0].name} routes={routes} />
-      </Portal.Host>
+      </ModalHost>
       <SnackbarHost />
     </>
   );

@@ -11,7 +11,9 @@ export function AppLockGuard({ children }) {
   const { isLocked, isCovered, unlockApp } = useAppLock();
   return (
     <>
-      <View style={[styles.content, isLocked && styles.hidden]}>{children}</View>
+      <View collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
+        {children}
+      </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
           <StandaloneScreen>

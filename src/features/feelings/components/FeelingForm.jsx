@@ -9,7 +9,6 @@ import {
   ScreenLayout,
   ScrollContent,
   TextField,
-  useIsKeyboardVisible,
 } from '../../../components';
 import { usePartnerName } from '../../../session';
 import { useEmotionGlow } from '../characters/useEmotionGlow';
@@ -18,29 +17,21 @@ import { NEEDS } from '../vocabulary';
 import { EmotionPicker } from './EmotionPicker';
 import { IntensityPicker } from './IntensityPicker';
 
-/** Returns ScrollView props that keep the note above the keyboard and an invalid field in view. */
-function useScrollToActiveField({ emotion: emotionError, note: noteError }) {
-  const ref = useRef(null);
-  const isKeyboardVisible = useIsKeyboardVisible();
-
-  function scrollToActiveNote() {
-    if (isKeyboardVisible || noteError) ref.current?.scrollToEnd();
-  }
-
-  useEffect(scrollToActiveNote, [isKeyboardVisible, noteError]);
+/** Returns a ref for the ScrollView, which scrolls to a field when it becomes invalid. */
+function useScrollToInvalidField({ emotion: emotionError, note: noteError }) {
+  const scrollViewRef = useRef(null);
   useEffect(() => {
-    if (emotionError) ref.current.scrollTo({ y: 0 });
-  }, [emotionError]);
-
-  // On Android, the view is resized after the keyboard event.
-  return { ref, onLayout: scrollToActiveNote };
+    if (emotionError) scrollViewRef.current.scrollTo({ y: 0 });
+    else if (noteError) scrollViewRef.current.scrollToEnd();
+  }, [emotionError, noteError]);
+  return scrollViewRef;
 }
 
 export function FeelingForm() {
   const { t } = useTranslation('feelings');
   const name = usePartnerName();
   const { values, fieldErrors, getFieldProps, submitFeeling } = useFeelingForm();
-  const scrollProps = useScrollToActiveField(fieldErrors);
+  const scrollViewRef = useScrollToInvalidField(fieldErrors);
   const glowColor = useEmotionGlow(values.emotion);
   const notePlaceholder = values.emotion
     ? t('form.emotionNotePlaceholder', { emotion: t(`emotions.${values.emotion}.adjective`) })
@@ -64,7 +55,7 @@ export function FeelingForm() {
       isScrollable={false}
       footer={footer}
     >
-      <ScrollContent {...scrollProps}>
+      <ScrollContent ref={scrollViewRef}>
         <AppText role="heading" variant="headline">
           {t('form.heading')}
         </AppText>

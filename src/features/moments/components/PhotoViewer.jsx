@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Modal, Portal } from 'react-native-paper';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -11,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../components';
+import { FullScreenModal, IconButton } from '../../../components';
 import { spacing } from '../../../theme';
 import { darkColors } from '../../../theme/colors';
 import { MomentPhoto } from './MomentPhoto';
@@ -76,35 +75,32 @@ export function PhotoViewer({ moment, onClose }) {
   const { t } = useTranslation('moments');
   const insets = useSafeAreaInsets();
   return (
-    <Portal>
-      <Modal visible onDismiss={onClose} style={styles.modal} contentContainerStyle={styles.fill}>
-        <StatusBar style="light" />
-        <View role="dialog" aria-label={t('photo.fullScreen')} style={styles.background}>
-          <ZoomableView onClose={onClose}>
-            <MomentPhoto
-              moment={moment}
-              isFullSize
-              contentFit="contain"
-              allowDownscaling={false}
-              style={styles.background}
-            />
-          </ZoomableView>
-          <IconButton
-            icon={X}
-            label={t('photo.close')}
-            onPress={onClose}
-            style={[styles.closeButton, { top: insets.top + spacing.sm }]}
+    <FullScreenModal visible onDismiss={onClose}>
+      <StatusBar style="light" />
+      <View role="dialog" aria-label={t('photo.fullScreen')} style={styles.background}>
+        <ZoomableView onClose={onClose}>
+          <MomentPhoto
+            moment={moment}
+            isFullSize
+            contentFit="contain"
+            allowDownscaling={false}
+            style={styles.background}
           />
-        </View>
-      </Modal>
-    </Portal>
+        </ZoomableView>
+        <IconButton
+          icon={X}
+          label={t('photo.close')}
+          onPress={onClose}
+          style={[styles.closeButton, { top: insets.top + spacing.sm }]}
+        />
+      </View>
+    </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   zoomedContent: { pointerEvents: 'none' },
-  modal: { marginTop: 0, marginBottom: 0 },
   background: { flex: 1, overflow: 'hidden', backgroundColor: darkColors.background },
   closeButton: { position: 'absolute', left: spacing.gutter },
 });
