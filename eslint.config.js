@@ -16,6 +16,21 @@ const SHARED_DIRECTORIES = [
   'theme',
 ].map((name) => `./src/${name}`);
 
+// Jest and the browser have these, so no test would fail.
+const APIS_MISSING_FROM_HERMES = [
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+];
+
 const featureNames = readdirSync(path.join(__dirname, 'src/features'));
 
 const importZones = [
@@ -57,6 +72,15 @@ module.exports = defineConfig([
           message: 'Import lucide-react-native/icons/<name>; the index adds 1.9 MB.',
         },
         { name: 'date-fns', message: 'Import date-fns/<function>; the index adds 200 KB.' },
+        {
+          name: 'react-native-paper',
+          importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+          message: 'Import DefaultTheme; these bypass Paper’s Babel plugin and add 400 KB.',
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...APIS_MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes lacks it.' })),
       ],
     },
   },

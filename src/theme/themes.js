@@ -1,14 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { darkColors, lightColors } from './colors';
 import { fontFamilies, textVariants } from './tokens';
 
-function buildPaperTheme({ baseTheme, colors, shadows }) {
+function buildPaperTheme({ isDark, colors, shadows }) {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     shadows,
     fonts: { ...configureFonts({ config: { fontFamily: fontFamilies.sans } }), ...textVariants },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onBackground: colors.text,
       onSurface: colors.text,
@@ -22,7 +23,7 @@ function buildPaperTheme({ baseTheme, colors, shadows }) {
 
 export const themesByColorScheme = {
   light: buildPaperTheme({
-    baseTheme: MD3LightTheme,
+    isDark: false,
     colors: lightColors,
     shadows: {
       card: '0 4px 18px rgba(109, 63, 224, 0.08)',
@@ -30,7 +31,7 @@ export const themesByColorScheme = {
     },
   }),
   dark: buildPaperTheme({
-    baseTheme: MD3DarkTheme,
+    isDark: true,
     colors: darkColors,
     shadows: {
       card: '0 4px 18px rgba(0, 0, 0, 0.18)',
