@@ -2,6 +2,35 @@ const BRAND_COLOR = '#6D3FE0';
 const APPLICATION_ID = 'app.evenkeel';
 const MICROPHONE_PERMISSION = 'Evenkeel records only when you tap the microphone.';
 
+// Expo's template and libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// ShortcutBadger, a dependency of expo-notifications, declares these. The app sets no badge count.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 module.exports = {
   name: 'Evenkeel',
   slug: 'evenkeel',
@@ -21,10 +50,9 @@ module.exports = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.ACTIVITY_RECOGNITION',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
+    // Without Firebase's google-services.json, Android gets no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
   },
   plugins: [
     'expo-apple-authentication',
