@@ -39,6 +39,8 @@ class Pact(CoupleRecord):
     """A recurring agreement. An ended pact keeps its row, for unread items and stories."""
 
     title = EncryptedTextField()
+    # Whether the partner of `user` ever changed the title. If so, their purge erases it.
+    was_retitled_by_partner = models.BooleanField(default=False)
     owner_user = models.ForeignKey(User, models.CASCADE, related_name="+")
     weekdays = ArrayField(models.PositiveSmallIntegerField())
     time = models.TimeField()  # Wall-clock time in the couple's zone.

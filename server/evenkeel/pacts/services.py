@@ -47,6 +47,8 @@ def edit_pact(
     if revision is not None:
         _require_revision(pact, revision)
     _open_proposal(pact, user)
+    if user.id != pact.user_id and changes.get("title", pact.title) != pact.title:
+        pact.was_retitled_by_partner = True
     apply_terms(pact, user=user, terms=changes)
     change = PactChange.EDITED if pact.previous_terms else PactChange.PROPOSED
     save_and_announce(pact, user=user, change=change)

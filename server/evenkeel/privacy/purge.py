@@ -54,9 +54,9 @@ def _detach_partner_records(user: User) -> None:
 
 
 def _erase_edited_pact_text(couple_ids: list[UUID]) -> None:
-    """After its first revision, a pact's title may have been written by either partner."""
-    revised_pacts = Pact.objects.filter(couple__in=couple_ids, revision__gt=1)
-    revised_pacts.update(title="", previous_terms=None, agreed_terms=None)
+    """A title that the user gave the partner's pact may be current or among its earlier terms."""
+    retitled_pacts = Pact.objects.filter(couple__in=couple_ids, was_retitled_by_partner=True)
+    retitled_pacts.update(title="", previous_terms=None, agreed_terms=None)
 
 
 def _delete_with_files(records: QuerySet[Any]) -> None:

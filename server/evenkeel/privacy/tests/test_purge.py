@@ -85,7 +85,8 @@ def test_partners_independent_records_are_unchanged(alex, sam):
 
 
 @pytest.mark.parametrize(
-    "kind", ["open_request", "done_request", "proposal", "pact", "reply", "thank_you"]
+    "kind",
+    ["open_request", "done_request", "proposal", "pact", "paused_pact", "reply", "thank_you"],
 )
 def test_partners_text_that_refers_to_the_user_survives(alex, sam, kind):
     delete_and_purge(sam)
