@@ -13,15 +13,20 @@ from evenkeel.date_ideas.recommendation.text import split_words
 # Other names, such as "US/Eastern" and "Etc/GMT+5", are aliases or fixed offsets.
 REGIONS = ("Africa", "America", "Asia", "Atlantic", "Australia", "Europe", "Indian", "Pacific")
 MAX_RESULT_COUNT = 20
+MIN_LARGE_CITY_POPULATION = 100_000
 
 
 def search_timezones(*, search: str, home_timezone: str) -> list[dict[str, Any]]:
-    """Return the zone of the city called `search`, then the zones whose name contains it."""
+    """Return the zone of the city called `search` and the zones whose name contains it."""
     normalized_search = _normalize_name(search)
-    names = [name for name, text in _index_timezones().items() if normalized_search in text]
+    matches = {name: text for name, text in _index_timezones().items() if normalized_search in text}
+    best_names = [name for name, text in matches.items() if f" {normalized_search}" in text]
     city = find_city(text=search, timezone=home_timezone)
     if city and city.timezone in list_timezone_names():
-        names = list(dict.fromkeys([city.timezone, *names]))
+        # A small town's name, such as "Port", is more often the start of a longer name.
+        index = 0 if city.population >= MIN_LARGE_CITY_POPULATION else len(best_names)
+        best_names.insert(index, city.timezone)
+    names = list(dict.fromkeys([*best_names, *matches]))
     instant = now()
     return [
         {"name": name, "local_time": instant.astimezone(ZoneInfo(name)).time()}

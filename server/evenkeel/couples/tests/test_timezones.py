@@ -13,6 +13,9 @@ def search_timezones(client, search):
         ("Europe/Lisbon", "Europe/Lisbon"),
         ("Seattle", "America/Los_Angeles"),
         ("München", "Europe/Berlin"),
+        ("port", "America/Port-au-Prince"),
+        ("Porto", "Europe/Lisbon"),
+        ("lon", "Europe/London"),
     ],
 )
 def test_zone_is_found_by_its_name_or_a_city(owner_client, search, expected):
