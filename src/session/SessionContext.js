@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 export const SessionContext = createContext(null);
 export const CurrentUserContext = createContext(null);
 
-/** Returns `{ signIn, signOut, eraseUnsyncedData }`. */
+/** Returns `{ signIn, signOut, signOutAndRevoke, eraseUnsyncedData }`. */
 export function useSession() {
   return use(SessionContext);
 }

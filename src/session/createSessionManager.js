@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { buildQueryKey } from '../api/useApiQuery';
+import { createTokenRevoker } from './createTokenRevoker';
 import { createAnonymousSession, openUserSession } from './openSession';
 
 export const CREDENTIALS_KEY = 'evenkeel.credentials';
@@ -11,6 +12,7 @@ let previousStore = null;
 /** Restores the stored session without a request. `store` holds the current `{ session }`. */
 export async function createSessionManager({ serverUrl, deviceAdapters, onWriteError }) {
   const { secureStorage, notifications } = deviceAdapters;
+  const { queueToken, revokeQueuedTokens } = createTokenRevoker({ serverUrl, deviceAdapters });
   previousStore?.getState().session.releaseResources?.();
 
   function openSession(credentials) {
@@ -48,10 +50,15 @@ export async function createSessionManager({ serverUrl, deviceAdapters, onWriteE
     ]);
   }
 
+  /** Signs out at once. The server's session ends with the next `revokeQueuedTokens`. */
+  function signOutAndRevoke() {
+    return queueToken(store.getState().session.token).finally(signOut);
+  }
+
   const storedCredentials = JSON.parse(await secureStorage.getItem(CREDENTIALS_KEY));
   const initialSession = await openSession(storedCredentials);
   const store = createStore(() => ({ session: initialSession }));
   previousStore = store;
 
-  return { store, signIn, signOut };
+  return { store, signIn, signOut, signOutAndRevoke, revokeQueuedTokens };
 }

@@ -100,6 +100,28 @@ test('signing out clears the notifications', async () => {
   expect(clearAllNotifications).toHaveBeenCalled();
 });
 
+test('an offline sign-out is revoked after a restart', async () => {
+  await manager.signOutAndRevoke();
+  server.setHandler('post', '/auth/logout', () => Promise.reject(new Error('offline')));
+  await expect(manager.revokeQueuedTokens()).rejects.toThrow('network_error');
+  server.setHandler('post', '/auth/logout', () => ({ status: 204 }));
+
+  await launchApp();
+  await manager.revokeQueuedTokens();
+
+  expect(server.listRequests('post', '/auth/logout')).toHaveLength(2);
+});
+
+test.each([204, 401])('a revocation answered with %i is not sent again', async (status) => {
+  server.setHandler('post', '/auth/logout', () => ({ status }));
+  await manager.signOutAndRevoke();
+
+  await manager.revokeQueuedTokens();
+  await manager.revokeQueuedTokens();
+
+  expect(server.listRequests('post', '/auth/logout')).toHaveLength(1);
+});
+
 test('a queue of an unknown format version is left untouched', async () => {
   await AsyncStorage.setItem(`evenkeel.${USER_ID}.queue`, '{"version":2}');
   await expect(launchApp()).rejects.toThrow('version 2');

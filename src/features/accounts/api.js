@@ -15,16 +15,6 @@ export function useSignIn(url) {
     signIn(await sendRequest({ method: 'post', url, data, schema: AuthLoginCreateResponse }));
 }
 
-export function useSignOut() {
-  const { sendRequest } = useApiClient();
-  const { signOut } = useSession();
-  return () => {
-    // The device signs out whether or not the server is reachable.
-    sendRequest({ method: 'post', url: '/auth/logout' }).catch(() => {});
-    return signOut();
-  };
-}
-
 export function useSignOutOtherDevices() {
   return useApiMutation({ buildRequest: () => ({ method: 'post', url: '/auth/logout-others' }) });
 }

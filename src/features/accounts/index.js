@@ -6,7 +6,7 @@ import { NewPasswordScreen } from './screens/NewPasswordScreen';
 import { RequestResetCodeScreen } from './screens/RequestResetCodeScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
-export { useSignOut, useSignOutOtherDevices } from './api';
+export { useSignOutOtherDevices } from './api';
 export { BudgetChoice } from './components/BudgetChoice';
 export { FormIntro } from './components/FormIntro';
 export { InterestPicker } from './components/InterestPicker';

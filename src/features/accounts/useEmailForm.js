@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useSchemaForm } from '../../forms';
 import { useAccountValue } from '../../offline';
 
@@ -5,11 +6,12 @@ import { useAccountValue } from '../../offline';
 export function useEmailForm({ defaultValues, ...options }) {
   const [email, setEmail] = useAccountValue('accounts.typedEmail', '');
   const form = useSchemaForm({ ...options, defaultValues: { email, ...defaultValues } });
+  const setFormEmail = useEffectEvent((value) => form.setValue('email', value));
 
-  function changeEmail(value) {
-    form.setValue('email', value);
-    setEmail(value);
-  }
+  useEffect(() => {
+    setFormEmail(email);
+  }, [email]);
 
-  return { ...form, emailFieldProps: { ...form.getFieldProps('email'), onChange: changeEmail } };
+  const emailFieldProps = { value: email, onChange: setEmail, error: form.fieldErrors.email };
+  return { ...form, emailFieldProps };
 }

@@ -89,6 +89,31 @@ test('sign-out works without a response from the server', async () => {
   expect(await screen.findByText('Continue with email')).toBeOnTheScreen();
 });
 
+test('an offline sign-out reaches the server on reconnect', async () => {
+  const { server } = await renderApp({ path: 'settings' });
+  server.setHandler('post', '/auth/logout', () => ({ status: 204 }));
+  await setIsOnline(false);
+  await pressControl('Sign out');
+  await screen.findByText('Continue with email');
+  expect(server.listRequests('post', '/auth/logout')).toEqual([]);
+
+  await setIsOnline(true);
+  await advanceTime(100);
+
+  expect(server.listRequests('post', '/auth/logout')).toHaveLength(1);
+});
+
+test('an email typed on Sign in is there on returning to Sign up', async () => {
+  await renderApp({ user: null });
+  await pressControl('Continue with email');
+  await pressControl('I already have an account');
+  fireEvent.changeText(screen.getByLabelText('Email'), 'alex@example.com');
+
+  await pressControl('I’m new here');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@example.com');
+});
+
 test('sign-out warns about an entry that has not synced', async () => {
   await renderApp();
   await setIsOnline(false);

@@ -23,7 +23,7 @@ export function ChangePasswordScreen({ navigation }) {
 
   async function savePassword(body) {
     await changePassword.mutateAsync(body);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showSnackbar({ message: t('changePassword.saved') });
   }
 

@@ -7,7 +7,7 @@ export function EditProfileScreen({ navigation }) {
   const showSnackbar = useSnackbar();
 
   function closeScreen() {
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showSnackbar({ message: t('profile.saved') });
   }
 

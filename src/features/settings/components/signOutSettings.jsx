@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, useSnackbar } from '../../../components';
 import { useUnsyncedRecordCount } from '../../../offline';
-import { useSignOut, useSignOutOtherDevices } from '../../accounts';
+import { useSession } from '../../../session';
+import { useSignOutOtherDevices } from '../../accounts';
 import { usePendingRecordings } from '../../logging';
 import { SettingsRow } from './SettingsGroup';
 
@@ -47,7 +48,7 @@ export function OtherDevicesSetting() {
 /** Signs out at once, unless writes or recordings have not reached the server. */
 export function SignOutButton({ style }) {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
-  const signOut = useSignOut();
+  const { signOutAndRevoke } = useSession();
   const unsyncedCount = useUnsyncedRecordCount() + usePendingRecordings().recordings.length;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -56,7 +57,7 @@ export function SignOutButton({ style }) {
         variant="tonal"
         icon={LogOut}
         label={t('label')}
-        onPress={unsyncedCount > 0 ? () => setIsSheetOpen(true) : signOut}
+        onPress={unsyncedCount > 0 ? () => setIsSheetOpen(true) : signOutAndRevoke}
         style={style}
       />
       <ConfirmSheet
@@ -66,7 +67,7 @@ export function SignOutButton({ style }) {
         message={t('unsynced', { count: unsyncedCount })}
         confirmLabel={t('confirm')}
         cancelLabel={t('cancel')}
-        onConfirm={signOut}
+        onConfirm={signOutAndRevoke}
       />
     </>
   );
