@@ -2846,6 +2846,12 @@ components:
           description: Null until the caller answers.
         hasPartnerAnswered:
           type: boolean
+        partnerAnswerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: The `itemId` of the answer's unread item.
       required:
       - date
       - hasPartnerAnswered
@@ -2853,6 +2859,7 @@ components:
       - mood
       - ownAnswer
       - partnerAnswer
+      - partnerAnswerId
       - text
     DateIdea:
       type: object

@@ -25,7 +25,11 @@ class DailyQuestion:
     mood: str
     own_answer: Answer | None
     partner_answer: Answer | None
-    has_partner_answered: bool
+    partner_answer_id: UUID | None
+
+    @property
+    def has_partner_answered(self) -> bool:
+        return self.partner_answer_id is not None
 
 
 @dataclass(frozen=True)
@@ -91,5 +95,5 @@ def _build_question(*, viewer: User, local_date: date, answers: list[Answer]) ->
         mood=answers[0].question_mood if answers else catalog_question.mood,
         own_answer=own_answer,
         partner_answer=partner_answer if own_answer else None,
-        has_partner_answered=partner_answer is not None,
+        partner_answer_id=partner_answer.id if partner_answer else None,
     )

@@ -48,6 +48,9 @@ class DailyQuestionSerializer(Serializer):
     own_answer = AnswerSerializer(allow_null=True)
     partner_answer = AnswerSerializer(allow_null=True, help_text="Null until the caller answers.")
     has_partner_answered = serializers.BooleanField()
+    partner_answer_id = serializers.UUIDField(
+        allow_null=True, help_text="The `itemId` of the answer's unread item."
+    )
 
 
 class QuestionPageQuerySerializer(Serializer):

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse, createFakeServer } from '../../../dev/fakeServer';
-import { buildSoloUser, COUPLE_ID, PARTNER_ID, USER_ID } from '../../../tests/records';
+import {
+  buildPairedUser,
+  buildSoloUser,
+  COUPLE_ID,
+  PARTNER_ID,
+  USER_ID,
+} from '../../../tests/records';
 import { advanceTime, renderApp, setIsOnline } from '../../../tests/renderApp';
 
 function buildFeeling(fields) {
@@ -79,6 +85,32 @@ test('Undo turns a shared feeling back into the draft', async () => {
 
   expect(server.listRecords('feelings')).toEqual([]);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('I miss the old house');
+});
+
+test('a draft for an earlier partner is not offered to a new one', async () => {
+  const { server } = await renderApp({ path: 'express-feeling' });
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'I miss you');
+  fireEvent.press(screen.getByLabelText('Close'));
+  server.setHandler('get', '/me', () => ({ data: buildPairedUser({ coupleId: randomUUID() }) }));
+  server.publishEvent('me');
+  await advanceTime(100);
+
+  await pressTexts('Share a feeling');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test('Edit turns a rejected thank-you back into the draft', async () => {
+  const { server } = await renderApp({ path: 'thank-yous' });
+  server.setHandler('post', '/thank-yous', () => buildErrorResponse(400, 'invalid'));
+  await pressTexts('Thank Sam');
+  fireEvent.changeText(await screen.findByLabelText('In your own words'), 'For the tea');
+  await pressTexts('Send thank-you');
+  await advanceTime(1000);
+
+  await pressTexts('Edit');
+
+  expect(await screen.findByDisplayValue('For the tea')).toBeOnTheScreen();
 });
 
 test('asking for a hand leads on to a help request', async () => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FeelingsCreateBody } from '../../api/generated/schemas';
 import { useSchemaForm } from '../../forms';
-import { FEELING_DRAFT_KEY, useFeelingWrites } from './useFeelingWrites';
+import { useFeelingDraftKey, useFeelingWrites } from './useFeelingWrites';
 
 const FeelingSchema = FeelingsCreateBody.pick({
   emotion: true,
@@ -21,7 +21,7 @@ export function useFeelingForm() {
   const form = useSchemaForm({
     schema: FeelingSchema,
     defaultValues: DEFAULT_VALUES,
-    draftKey: FEELING_DRAFT_KEY,
+    draftKey: useFeelingDraftKey(),
     onSubmit(values) {
       const isPrivate = isPrivateRef.current;
       createFeeling({ ...values, isPrivate });

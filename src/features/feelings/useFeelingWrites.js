@@ -2,15 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
 import { useAccountValue, useIsOnline, useQueuedWrites } from '../../offline';
-import { useCurrentUser, usePartnerName } from '../../session';
+import { useCoupleKey, useCurrentUser, usePartnerName } from '../../session';
 
-export const FEELING_DRAFT_KEY = 'feelingDraft';
+export function useFeelingDraftKey() {
+  return useCoupleKey('feelings.draft');
+}
 
 /** Queued writes to the viewer's own feelings, each with its confirmation. */
 export function useFeelingWrites() {
   const { t } = useTranslation('feelings');
   const writes = useQueuedWrites('feelings');
-  const [, setDraft] = useAccountValue(FEELING_DRAFT_KEY);
+  const [, setDraft] = useAccountValue(useFeelingDraftKey());
   const { id: userId, coupleId } = useCurrentUser();
   const name = usePartnerName();
   const isOnline = useIsOnline();

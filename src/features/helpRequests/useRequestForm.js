@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { HelpRequestsCreateBody } from '../../api/generated/schemas';
 import { useSnackbar } from '../../components';
 import { useSchemaForm, validateValues } from '../../forms';
+import { useCoupleKey } from '../../session';
 import { useCreateRequest, useRequestPreview } from './api';
 import { useShareRequest } from './useShareRequest';
 import { getModeKey } from './wording';
@@ -21,7 +22,7 @@ export function useRequestForm({ initialValues, isOffer, partnerName: name, onSe
   const modeKey = getModeKey(isOffer);
 
   const form = useSchemaForm({
-    draftKey: `helpRequests.${modeKey}.${initialValues.task ?? 'new'}`,
+    draftKey: useCoupleKey(`helpRequests.${modeKey}.${initialValues.task ?? 'new'}`),
     defaultValues: { task: '', ...initialValues },
     validate: (values) => validateValues(FORM_SCHEMA, buildRequest(values)),
     async onSubmit(values) {

@@ -6,7 +6,7 @@ import { PactsCreateBody } from '../../api/generated/schemas';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
 import { useSchemaForm } from '../../forms';
-import { useCurrentUser, usePartnerName } from '../../session';
+import { useCoupleKey, useCurrentUser, usePartnerName } from '../../session';
 import { useNotificationPermission } from '../notifications';
 import { usePactMutation } from './api';
 
@@ -51,7 +51,7 @@ export function usePactForm(pact) {
 
   return useSchemaForm({
     schema: PactsCreateBody,
-    draftKey: `pacts.draft.${pact?.id ?? user.coupleId}`,
+    draftKey: useCoupleKey(`pacts.draft.${pact?.id ?? 'new'}`),
     defaultValues: pact
       ? selectFormValues(pact)
       : { ...DEFAULT_TERMS, id: newPactId, coupleId: user.coupleId, ownerUserId: user.id },

@@ -16,16 +16,22 @@ const SPOKEN_ANSWER = {
   createdAt: '2026-03-10T12:00:00Z',
 };
 
-function renderQuestionsTab({ ownAnswer = null } = {}) {
-  const question = {
+function buildQuestion(fields) {
+  return {
     id: DATE,
     date: DATE,
     text: 'What made you smile today?',
     mood: 'everyday',
-    ownAnswer,
+    ownAnswer: null,
     partnerAnswer: null,
     hasPartnerAnswered: false,
+    partnerAnswerId: null,
+    ...fields,
   };
+}
+
+function renderQuestionsTab({ ownAnswer = null } = {}) {
+  const question = buildQuestion({ ownAnswer });
   const server = createFakeServer();
   server.addRecords('questions', [question]);
   server.setHandler('put', ANSWER_URL, () => ({ data: question }));
@@ -48,6 +54,30 @@ test('an empty answer is not sent', async () => {
 
   expect(screen.getByText('Type or say something first.')).toBeOnTheScreen();
   expect(server.listRequests('put', ANSWER_URL)).toEqual([]);
+});
+
+test('an unread answer to an earlier question is shown first', async () => {
+  const lateQuestion = buildQuestion({
+    id: '2026-02-01',
+    date: '2026-02-01',
+    text: 'What was your first job?',
+    hasPartnerAnswered: true,
+    partnerAnswerId: ANSWER_ID,
+  });
+  const server = createFakeServer();
+  server.setHandler('get', '/questions', ({ params }) => ({
+    data: params.cursor
+      ? { results: [lateQuestion], next: null }
+      : { results: [buildQuestion()], next: lateQuestion.date },
+  }));
+  server.addRecords('unread-items', [
+    { id: ANSWER_ID, kind: 'answer', itemId: ANSWER_ID, createdAt: SPOKEN_ANSWER.createdAt },
+  ]);
+
+  await renderApp({ server, path: 'connect/questions' });
+  await screen.findByText(lateQuestion.text);
+
+  expect(screen.getAllByText(/^What .*\?$/)[0]).toHaveTextContent(lateQuestion.text);
 });
 
 test('a denied microphone falls back to typing', async () => {

@@ -2,13 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useApiClient } from '../../api';
 import { useDeviceAdapters } from '../../device';
 import { useAccountValue } from '../../offline';
-import { useCurrentUser } from '../../session';
+import { useCoupleKey } from '../../session';
 import { transcribeRecording } from '../voice';
 import { applyTranscript, buildInitialDraft, hasContent } from './answerDraft';
 
 function useStoredDraft(question) {
-  const { coupleId } = useCurrentUser();
-  return useAccountValue(`questions.draft.${coupleId}.${question.date}`);
+  return useAccountValue(useCoupleKey(`questions.draft.${question.date}`));
 }
 
 /** The user's unsent answer to `question`. It survives leaving the screen and a restart. */

@@ -1,15 +1,12 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiQuery, useListedRecord, usePaginatedQuery } from '../../api';
 import {
   ThankedEntriesListResponse,
   ThankYousListResponse,
   ThankYousRetrieveResponse,
 } from '../../api/generated/schemas';
-import { useSnackbar } from '../../components';
-import { useDeviceAdapters } from '../../device';
-import { useIsOnline, useQueuedWrites, useRecordsWithQueuedWrites } from '../../offline';
-import { getPartnerName, useCurrentUser } from '../../session';
+import { useRecordsWithQueuedWrites } from '../../offline';
+import { useCurrentUser } from '../../session';
 
 /** Returns `{ query, thankYous }`: sent and received, newest first, queued ones included. */
 export function useThankYous() {
@@ -52,32 +49,4 @@ export function useThankedEntries(weekKey) {
     select: selectResults,
   });
   return useRecordsWithQueuedWrites('thank-yous', query);
-}
-
-export function useThankYouWrites() {
-  const { t } = useTranslation('thankYous');
-  const user = useCurrentUser();
-  const { haptics } = useDeviceAdapters();
-  const isOnline = useIsOnline();
-  const showSnackbar = useSnackbar();
-  const writes = useQueuedWrites('thank-yous');
-
-  return {
-    /** Queues a thank-you with `text`, for the partner's `entry`, or both, and offers Undo. */
-    sendThankYou({ text = '', entry = null }) {
-      const createdAt = new Date().toISOString();
-      const id = writes.createRecord(
-        { coupleId: user.coupleId, text, entryId: entry?.id ?? null, createdAt },
-        { localFields: { fromUserId: user.id, entry } },
-      );
-      haptics.playSuccess();
-      showSnackbar({
-        message: t(isOnline ? 'sent' : 'queued', { name: getPartnerName(user) }),
-        onUndo: () => writes.deleteRecord(id),
-      });
-    },
-
-    deleteThankYouWithUndo: (thankYou) => writes.deleteRecordWithUndo(thankYou.id, t('deleted')),
-    discardChanges: (thankYou) => writes.discardChanges(thankYou.id),
-  };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../api';
 import { UnreadItemsListResponse } from '../../api/generated/schemas';
 import { useScreen } from '../../components';
@@ -20,6 +20,18 @@ export function useUnreadDestinations() {
     () => new Set(items.flatMap((item) => UNREAD_KINDS[item.kind].destinations)),
     [items],
   );
+}
+
+/** The ids of the `kind` records that were unread at any time since the screen gained focus. */
+export function useRetainedUnreadIds(kind) {
+  const { isFocused } = useScreen();
+  const [itemIds, setItemIds] = useState([]);
+  const newItemIds = useUnreadItems()
+    .filter((item) => item.kind === kind && !itemIds.includes(item.itemId))
+    .map((item) => item.itemId);
+  if (isFocused && newItemIds.length > 0) setItemIds([...newItemIds, ...itemIds]);
+  if (!isFocused && itemIds.length > 0) setItemIds([]);
+  return itemIds;
 }
 
 /** While the screen is visible, marks the record `itemId`, or every item of `kinds`, as seen. */

@@ -1,3 +1,3 @@
-export { useMarkSeen, useUnreadDestinations, useUnreadItems } from './api';
+export { useMarkSeen, useRetainedUnreadIds, useUnreadDestinations, useUnreadItems } from './api';
 export { UnreadCard } from './components/UnreadCard';
 export { getUnreadItemRoute } from './kinds';

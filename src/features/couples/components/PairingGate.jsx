@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { AppText, Button, ScreenLayout } from '../../../components';
+import { AppText, Button, ScreenLayout, useScreen } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
@@ -40,7 +40,10 @@ function PairedCelebration({ onDone }) {
 
 /** Shows `children` while the user is solo. Once paired, it celebrates and then calls `onDone`. */
 export function PairingGate({ onDone, children }) {
-  return useCurrentUser().partner ? <PairedCelebration onDone={onDone} /> : children;
+  const { partner } = useCurrentUser();
+  const { isFocused } = useScreen();
+  if (!partner) return children;
+  return isFocused && <PairedCelebration onDone={onDone} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,10 +3,10 @@ import { FailedSyncActions } from '../../../components';
 import { useCurrentUser } from '../../../session';
 import { useFeelingWrites } from '../useFeelingWrites';
 
-/** Edit and Discard for a `feeling` that the server rejected. */
+/** Edit and Discard for a `feeling` that the server rejected. One of an ended couple has no Edit. */
 export function FailedFeelingActions({ feeling }) {
   const navigation = useNavigation();
-  const { partner } = useCurrentUser();
+  const { coupleId } = useCurrentUser();
   const { revertToDraft, discardChanges } = useFeelingWrites();
 
   function editFeeling() {
@@ -17,7 +17,7 @@ export function FailedFeelingActions({ feeling }) {
   return (
     <FailedSyncActions
       record={feeling}
-      onEdit={partner && editFeeling}
+      onEdit={feeling.coupleId === coupleId && editFeeling}
       onDiscard={() => discardChanges(feeling)}
     />
   );

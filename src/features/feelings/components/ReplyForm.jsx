@@ -14,7 +14,7 @@ export function ReplyForm({ feeling, onSent }) {
   const form = useSchemaForm({
     schema: FeelingsReplyUpdateBody,
     defaultValues: { text: feeling.reply?.text ?? '' },
-    draftKey: `feelingReplyDraft.${feeling.id}`,
+    draftKey: `feelings.replyDraft.${feeling.id}`,
     async onSubmit(values) {
       await mutateAsync(values);
       onSent();

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
-import { useCurrentUser } from '../../../session';
+import { useCoupleKey, useCurrentUser } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { useGratitude, useGratitudeWrites } from '../api';
 import { SoloGratitude } from '../components/SoloGratitude';
@@ -57,7 +57,7 @@ export function GratitudeFormScreen({ navigation }) {
 
   const form = useSchemaForm({
     schema: NOTE_TEXT_SCHEMA,
-    draftKey: `gratitude.draft.${openedNote?.id ?? 'new'}`,
+    draftKey: useCoupleKey(`gratitude.draft.${openedNote?.id ?? 'new'}`),
     defaultValues: { text: openedNote?.text ?? '' },
     onSubmit({ text }) {
       if (editedNote) editNote(editedNote, text);

@@ -14,7 +14,7 @@ export function GratitudeTab() {
   const { t } = useTranslation('gratitude');
   const { partner } = useCurrentUser();
   const { query, today, pastDays, failedNotes, findStoredNote } = useGratitude();
-  useMarkSeen({ kinds: ['gratitude'] });
+  useMarkSeen({ kinds: query.data ? ['gratitude'] : [] });
 
   const failedNoteCards = failedNotes.map((note) => (
     <FailedNote key={note.id} note={note} storedNote={findStoredNote(note.date)} />

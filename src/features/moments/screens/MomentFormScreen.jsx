@@ -5,7 +5,7 @@ import { MomentsCreateBody, momentsCreateBodyTextMax } from '../../../api/genera
 import { AppText, Button, OfflineNotice, ScreenLayout, TextField } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
-import { useCurrentUser } from '../../../session';
+import { useCoupleKey, useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useMoments, useMomentWrites } from '../api';
 import { Jar } from '../components/Jar';
@@ -39,7 +39,7 @@ function MomentForm({ moment, momentCount }) {
 
   const form = useSchemaForm({
     schema: MOMENT_TEXT_SCHEMA,
-    draftKey: `moments.draft.${moment?.id ?? 'new'}`,
+    draftKey: useCoupleKey(`moments.draft.${moment?.id ?? 'new'}`),
     defaultValues: { text: moment?.text ?? '', newPhoto: null, isPhotoRemoved: false },
     onSubmit: saveMoment,
   });

@@ -30,7 +30,7 @@ function CoupleJar({ query, moments, momentCount }) {
 export function MomentsTab() {
   const { partner } = useCurrentUser();
   const { failedMoments, ...jar } = useMoments();
-  useMarkSeen({ kinds: ['moment'] });
+  useMarkSeen({ kinds: jar.query.data ? ['moment'] : [] });
   return (
     <ScrollContent>
       <FailedMoments moments={failedMoments} />

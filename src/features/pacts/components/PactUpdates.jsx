@@ -1,8 +1,7 @@
 import Handshake from 'lucide-react-native/icons/handshake';
-import { useState } from 'react';
 import { Notice } from '../../../components';
 import { useCurrentUser, usePartnerName } from '../../../session';
-import { useMarkSeen, useUnreadItems } from '../../unreadItems';
+import { useMarkSeen, useRetainedUnreadIds } from '../../unreadItems';
 import { usePact } from '../api';
 import { formatLastChange } from '../terms';
 
@@ -15,13 +14,9 @@ function UpdateNotice({ pactId }) {
   return <Notice icon={Handshake} tone="partner" message={message} />;
 }
 
-/** Marks the pacts' unread items as seen, and shows each update until it is unmounted. */
+/** Marks the pacts' unread items as seen, and shows each update until the screen is left. */
 export function PactUpdates() {
-  const [pactIds, setPactIds] = useState([]);
-  const newPactIds = useUnreadItems()
-    .filter((item) => item.kind === 'pact_update' && !pactIds.includes(item.itemId))
-    .map((item) => item.itemId);
-  if (newPactIds.length > 0) setPactIds([...newPactIds, ...pactIds]);
+  const pactIds = useRetainedUnreadIds('pact_update');
   useMarkSeen({ kinds: ['pact_proposal', 'pact_update', 'pact_skip'] });
 
   return pactIds.map((pactId) => <UpdateNotice key={pactId} pactId={pactId} />);

@@ -1,39 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Handshake from 'lucide-react-native/icons/handshake';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, ButtonRow, Card, useSnackbar } from '../../../components';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Card,
+  useIsShortScreen,
+  useSnackbar,
+} from '../../../components';
 import { useDeviceAdapters } from '../../../device';
-import { formatMinuteCount } from '../../../i18n/formatters';
-import { useCurrentUser, usePartnerName } from '../../../session';
-import { spacing, useAppTheme } from '../../../theme';
+import { usePartnerName } from '../../../session';
+import { spacing } from '../../../theme';
 import { useNotificationPermission } from '../../notifications';
 import { usePactMutation } from '../api';
-import { formatAlertLead, formatLastChange, formatSchedule } from '../terms';
+import { formatLastChange } from '../terms';
 import { ChangedTerms } from './ChangedTerms';
-import { MemberAvatar } from './MemberAvatar';
-
-function TermRow({ leading, children }) {
-  return (
-    <View style={styles.term}>
-      <View aria-hidden style={styles.termIcon}>
-        {leading}
-      </View>
-      <AppText variant="detailMedium" style={styles.termText}>
-        {children}
-      </AppText>
-    </View>
-  );
-}
+import { ProposedTerms } from './ProposedTerms';
 
 /** A proposal that awaits the viewer's answer. */
 export function ProposalCard({ pact }) {
   const { t } = useTranslation('pacts');
-  const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const user = useCurrentUser();
   const { haptics } = useDeviceAdapters();
   const showSnackbar = useSnackbar();
   const { requestPermission } = useNotificationPermission();
@@ -42,6 +31,9 @@ export function ProposalCard({ pact }) {
   const name = usePartnerName();
   const data = { revision: pact.revision };
   const changesAgreedTerms = pact.lastChange === 'edited' && pact.agreedOn;
+  // A short screen has room above Agree for the changes or for all terms, but not for both.
+  const isCompact =
+    useIsShortScreen() && pact.lastChange === 'edited' && Boolean(pact.previousTerms);
 
   function agreeToPact() {
     agreeMutation.mutate({
@@ -70,22 +62,9 @@ export function ProposalCard({ pact }) {
           {pact.title}
         </AppText>
       </View>
-      <View style={styles.terms}>
-        <TermRow leading={<MemberAvatar userId={pact.ownerUserId} size={22} />}>
-          {t(pact.ownerUserId === user.id ? 'proposal.yours' : 'proposal.theirs', { name })}
-        </TermRow>
-        <TermRow leading={<CalendarDays size={18} color={colors.partner} />}>
-          {formatSchedule(pact)}
-        </TermRow>
-        <TermRow leading={<Hourglass size={18} color={colors.partner} />}>
-          {t('details', {
-            duration: formatMinuteCount(pact.minutes),
-            lead: formatAlertLead(pact.alertLeadMin),
-          })}
-        </TermRow>
-      </View>
+      {!isCompact && <ProposedTerms pact={pact} />}
       <ChangedTerms pact={pact} />
-      <View style={styles.terms}>
+      <View style={styles.actions}>
         <Button
           icon={Handshake}
           label={t('proposal.agree')}
@@ -108,13 +87,11 @@ export function ProposalCard({ pact }) {
           />
         </ButtonRow>
       </View>
+      {isCompact && <ProposedTerms pact={pact} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  terms: { gap: spacing.sm },
-  term: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  termIcon: { alignItems: 'center', width: 22 },
-  termText: { flex: 1 },
+  actions: { gap: spacing.sm },
 });

@@ -8,7 +8,6 @@ import {
   ScrollContent,
   SoloPrompt,
   StateMessage,
-  useScreen,
 } from '../../../components';
 import { useCurrentUser } from '../../../session';
 import { NotificationPermissionNotice } from '../../notifications';
@@ -65,7 +64,6 @@ function PactOverview({ pacts }) {
 export function PactsTab() {
   const { t } = useTranslation('pacts');
   const { partner } = useCurrentUser();
-  const { isFocused } = useScreen();
   const query = usePactsQuery();
 
   return (
@@ -74,7 +72,7 @@ export function PactsTab() {
         <QueryStateView query={query}>
           {({ results }) => (
             <>
-              {isFocused && <PactUpdates />}
+              <PactUpdates />
               {results.length > 0 ? <PactOverview pacts={results} /> : <NoPacts />}
             </>
           )}

@@ -4,8 +4,8 @@ import { AppText, OfflineNotice, RecordList, ScrollContent } from '../../../comp
 import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
-import { useMarkSeen } from '../../unreadItems';
 import { useQuestions } from '../api';
+import { useUnreadLateAnswers } from '../useUnreadLateAnswers';
 import { PastQuestionCard } from './PastQuestionCard';
 import { QuestionsSoloPrompt } from './QuestionsSoloPrompt';
 import { TodayQuestionCard } from './TodayQuestionCard';
@@ -13,12 +13,16 @@ import { TodayQuestionCard } from './TodayQuestionCard';
 function QuestionList({ partnerName }) {
   const { t } = useTranslation('questions');
   const query = useQuestions();
-  const [todayQuestion, ...pastQuestions] = query.data ?? [];
-  useMarkSeen({ kinds: ['answer'] });
+  const [todayQuestion, ...earlierQuestions] = query.data ?? [];
+  const lateQuestions = useUnreadLateAnswers(query);
+  const pastQuestions = earlierQuestions.filter((question) => !lateQuestions.includes(question));
 
   const header = todayQuestion && (
     <>
       <OfflineNotice message={t('offline')} />
+      {lateQuestions.map((question) => (
+        <PastQuestionCard key={question.id} question={question} partnerName={partnerName} />
+      ))}
       <TodayQuestionCard question={todayQuestion} partnerName={partnerName} />
       {pastQuestions.length > 0 && (
         <AppText role="heading" variant="title" style={styles.section}>

@@ -40,7 +40,7 @@ export function DeleteStoryButton({ story }) {
   const { t } = useTranslation('stories');
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteStory(story, () => navigation.navigate('Stories'));
+  const deletion = useDeleteStory(story, () => navigation.isFocused() && navigation.goBack());
   return (
     <>
       <IconButton icon={Trash} label={t('delete.label')} onPress={() => setIsConfirming(true)} />

@@ -18,7 +18,7 @@ import {
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
-import { useCurrentUser } from '../../../session';
+import { useCoupleKey, useCurrentUser } from '../../../session';
 import { useSendCard } from '../api';
 import { CardFace } from '../components/CardFace';
 import { CardsSoloPrompt } from '../components/CardsSoloPrompt';
@@ -37,7 +37,7 @@ export function SurpriseCardFormScreen({ navigation }) {
   const form = useSchemaForm({
     schema: FORM_SCHEMA,
     defaultValues: { content: '', design: surpriseCardsCreateBodyDesignDefault },
-    draftKey: `surpriseCards.draft.${coupleId}`,
+    draftKey: useCoupleKey('surpriseCards.draft'),
     async onSubmit(values) {
       // A retry reuses its id. Edited text needs a new one, since a failed attempt may be stored.
       if (lastAttempt.current?.content !== values.content) {

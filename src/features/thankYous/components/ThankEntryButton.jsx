@@ -11,7 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { IconButton } from '../../../components';
 import { motion } from '../../../theme';
-import { useThankedEntries, useThankYouWrites } from '../api';
+import { useThankedEntries } from '../api';
+import { useThankYouWrites } from '../useThankYouWrites';
 
 const PEAK_SCALE = 1.5;
 const DOUBLE_TAP_INTERVAL_MS = 600;

@@ -7,18 +7,24 @@ import { formatTimeAgo } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { EntryIcon } from '../../entries';
-import { useThankYouWrites } from '../api';
 import { describeThankYou } from '../describeThankYou';
+import { useThankYouWrites } from '../useThankYouWrites';
 
-export function ThankYouCard({ thankYou }) {
+/** `onOpenForm` is called once a rejected `thankYou` has become the draft. */
+export function ThankYouCard({ thankYou, onOpenForm }) {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const now = new Date(useCurrentMinute());
-  const { discardChanges } = useThankYouWrites();
+  const { revertToDraft, discardChanges } = useThankYouWrites();
   const { headline, message, entryTitle } = describeThankYou(thankYou, user);
   const isOwn = thankYou.fromUserId === user.id;
   const authorColor = isOwn ? 'primary' : 'partner';
+
+  function editThankYou() {
+    revertToDraft(thankYou);
+    onOpenForm();
+  }
 
   return (
     <View style={[styles.container, isOwn ? styles.sent : styles.received]}>
@@ -47,7 +53,11 @@ export function ThankYouCard({ thankYou }) {
         )}
         <SyncStatusLabel record={thankYou} />
       </Card>
-      <FailedSyncActions record={thankYou} onDiscard={() => discardChanges(thankYou)} />
+      <FailedSyncActions
+        record={thankYou}
+        onEdit={thankYou.coupleId === user.coupleId && editThankYou}
+        onDiscard={() => discardChanges(thankYou)}
+      />
     </View>
   );
 }

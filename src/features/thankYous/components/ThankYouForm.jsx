@@ -3,23 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { ThankYousCreateBody, thankYousCreateBodyTextMax } from '../../../api/generated/schemas';
 import { Button, TextField, useIsKeyboardVisible } from '../../../components';
 import { useSchemaForm, validateValues } from '../../../forms';
-import { useCurrentUser } from '../../../session';
-import { useThankYouWrites } from '../api';
 import { usePromptEntries } from '../usePromptEntries';
+import { useThankYouDraftKey, useThankYouWrites } from '../useThankYouWrites';
 import { EntryPrompts } from './EntryPrompts';
 
 const TextSchema = ThankYousCreateBody.pick({ text: true });
 
 export function ThankYouForm({ onSent }) {
   const { t } = useTranslation('thankYous');
-  const { coupleId } = useCurrentUser();
   const { sendThankYou } = useThankYouWrites();
   const promptEntries = usePromptEntries();
   const findEntry = (entryId) => promptEntries.find(({ id }) => id === entryId);
 
   const form = useSchemaForm({
     defaultValues: { text: '', entryId: null },
-    draftKey: `thankYouDraft.${coupleId}`,
+    draftKey: useThankYouDraftKey(),
     validate({ text, entryId }) {
       if (!text.trim() && !findEntry(entryId)) return { text: t('sheet.nothingToSend') };
       return validateValues(TextSchema, { text });

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, IconButton, QueryStateView, ScreenLayout } from '../../../components';
 import { useCurrentUser } from '../../../session';
 import { useMarkSeen } from '../../unreadItems';
-import { useThankYou, useThankYouWrites } from '../api';
+import { useThankYou } from '../api';
 import { ThankYouDetails } from '../components/ThankYouDetails';
 import { ThankYouSheet } from '../components/ThankYouSheet';
+import { useThankYouWrites } from '../useThankYouWrites';
 
 /** Takes the route parameter `thankYouId`. */
 export function ThankYouScreen({ navigation, route }) {

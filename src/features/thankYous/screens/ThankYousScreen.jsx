@@ -57,7 +57,9 @@ export function ThankYousScreen() {
       <RecordList
         query={query}
         records={thankYous}
-        renderRecord={(thankYou) => <ThankYouCard thankYou={thankYou} />}
+        renderRecord={(thankYou) => (
+          <ThankYouCard thankYou={thankYou} onOpenForm={thankAction.onPress} />
+        )}
         header={thankYous.length > 0 && header}
         emptyView={
           <StateMessage
