@@ -67,7 +67,10 @@ REST_FRAMEWORK = {
     # An error may quote input that has a lone surrogate, which UTF-8 cannot encode.
     "UNICODE_JSON": False,
 }
-DRF_STANDARDIZED_ERRORS = {"EXCEPTION_FORMATTER_CLASS": "evenkeel.core.errors.ErrorFormatter"}
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_HANDLER_CLASS": "evenkeel.core.errors.ErrorHandler",
+    "EXCEPTION_FORMATTER_CLASS": "evenkeel.core.errors.ErrorFormatter",
+}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Evenkeel API",
     "VERSION": "1.0.0",

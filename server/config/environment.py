@@ -71,14 +71,17 @@ def read_identity_providers() -> dict[str, dict[str, Any]]:
 
 def build_databases(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
-    pool = {"min_size": 2, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 5}
-    database.setdefault("OPTIONS", {})["pool"] = pool
+    database.setdefault("OPTIONS", {})["pool"] = {
+        "min_size": 2,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 5,
+        # Ends the pool's exponential backoff early, so that a long outage does not delay recovery.
+        "reconnect_timeout": 3,
+    }
     return {"default": database}
 
 
 def build_channel_layers(redis_url: str) -> dict[str, Any]:
-    # socket_timeout must exceed the 5 s for which channels_redis blocks on a read.
-    host = {"address": redis_url, "socket_timeout": 15}
-    return {
-        "default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}
-    }
+    # This layer keeps groups in the web process, so open sockets survive a restart of Redis.
+    backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
+    return {"default": {"BACKEND": backend, "CONFIG": {"hosts": [redis_url]}}}

@@ -1,11 +1,14 @@
 """The API's one error shape: `{type, errors: [{code, detail, attr}]}`."""
 
+from django.db import OperationalError
 from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.formatter import ExceptionFormatter
+from drf_standardized_errors.handler import ExceptionHandler
 from drf_standardized_errors.types import Error
 from rest_framework.exceptions import APIException
 
 from evenkeel.core.camel_case import camelize_name
+from evenkeel.core.database import replace_broken_connections
 
 
 class DomainError(APIException):
@@ -15,6 +18,14 @@ class DomainError(APIException):
         super().__init__(detail, code)
         self.code = code
         self.status_code = status
+
+
+class ErrorHandler(ExceptionHandler):
+    def convert_known_exceptions(self, exc: Exception) -> Exception:
+        if isinstance(exc, OperationalError):
+            replace_broken_connections()
+            return DomainError("database_unavailable", "Repeat the request later.", status=503)
+        return super().convert_known_exceptions(exc)
 
 
 class ErrorFormatter(ExceptionFormatter):
