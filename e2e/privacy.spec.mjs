@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { completeProfile, signInWithProvider } from './accountSteps.mjs';
+import { completeProfile, signInWithProvider } from './support/accounts.mjs';
 import {
   callApi,
   createCouple,
@@ -15,19 +15,10 @@ import {
   PASSWORD,
   test,
 } from './support/index.mjs';
+import { listPendingNotifications, setNotificationPermission } from './support/reminders.mjs';
 
 function readSessionValue(page, key) {
   return page.evaluate((storageKey) => JSON.parse(sessionStorage.getItem(storageKey)), key);
-}
-
-async function countPendingNotifications(page) {
-  return (await readSessionValue(page, 'evenkeel.notifications')).pending?.length ?? 0;
-}
-
-function grantNotifications(page) {
-  return page.addInitScript(() =>
-    sessionStorage.setItem('evenkeel.notifications', '{"permission":"granted"}'),
-  );
 }
 
 async function confirmWithPassword(page, confirmLabel, password = PASSWORD) {
@@ -82,9 +73,11 @@ test('leaving while the partner is offline ends all that was open', async ({ ope
   const card = await createRecord(sam, '/surprise-cards', { content: 'Dinner is on me' });
   const revealPath = `/surprise-cards/${card.id}/reveal`;
   await callApi(sam, 'POST', revealPath);
-  const alexPage = await openApp(alex, { beforeLoad: grantNotifications });
+  const alexPage = await openApp(alex, {
+    beforeLoad: (page) => setNotificationPermission(page, 'granted'),
+  });
   await expect(findText(alexPage, /water the ferns/i)).toBeVisible();
-  await expect.poll(() => countPendingNotifications(alexPage)).toBeGreaterThan(0);
+  await expect.poll(() => listPendingNotifications(alexPage)).not.toHaveLength(0);
   await alexPage.context().setOffline(true);
 
   const samPage = await openApp(sam, { path: '/settings' });
@@ -95,7 +88,7 @@ test('leaving while the partner is offline ends all that was open', async ({ ope
   await alexPage.context().setOffline(false);
 
   await expect(findText(alexPage, /water the ferns/i)).toBeHidden();
-  await expect.poll(() => countPendingNotifications(alexPage)).toBe(0);
+  await expect.poll(() => listPendingNotifications(alexPage)).toHaveLength(0);
   await expect(callApi(alex, 'POST', revealPath)).rejects.toThrow('404');
 });
 

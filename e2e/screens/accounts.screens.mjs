@@ -1,4 +1,4 @@
-import { completeProfile, signInWithProvider } from '../accountSteps.mjs';
+import { completeProfile, signInWithProvider } from '../support/accounts.mjs';
 import {
   captureScreen,
   expect,

@@ -1,4 +1,4 @@
-import { completeProfile, createInvite, signUpByEmail } from '../accountSteps.mjs';
+import { completeProfile, createInvite, signUpByEmail } from '../support/accounts.mjs';
 import {
   callApi,
   captureScreen,

@@ -8,3 +8,4 @@ export {
   shiftWeekKey,
 } from './dates';
 export { useClockValue, useCurrentMinute } from './useClockValue';
+export { useTimeAgo } from './useTimeAgo';

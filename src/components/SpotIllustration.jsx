@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { illustrationColors, useAppTheme } from '../theme';
-
-const SPARKLE_PATH = 'M0-7Q1-1 7 0Q1 1 0 7Q-1 1-7 0Q-1-1 0-7Z';
+import { SparkleShape } from './shapes';
 
 /** The backdrop of an empty state's picture. `children` are SVG shapes on a 200 × 150 canvas. */
 export function SpotIllustration({ tone = 'primary', width = 200, children }) {
@@ -14,7 +13,7 @@ export function SpotIllustration({ tone = 'primary', width = 200, children }) {
           d="M30 88C22 48 56 10 102 10C146 10 178 40 174 84C171 122 140 142 98 142C62 142 36 120 30 88Z"
           fill={colors[`${tone}Container`]}
         />
-        <Path d={SPARKLE_PATH} transform="translate(176 28)" fill={illustrationColors.yellow} />
+        <SparkleShape x={176} y={28} scale={0.7} fill={illustrationColors.yellow} />
         <Circle cx="20" cy="48" r="4" fill={illustrationColors.apricot} />
         <Circle cx="186" cy="112" r="3" fill={illustrationColors.lavender} />
         {children}

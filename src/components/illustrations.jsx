@@ -1,8 +1,9 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { illustrationColors as fills } from '../theme';
+import { ROUND_STROKE } from './shapes';
 import { SpotIllustration } from './SpotIllustration';
 
-const FACE_STROKE = { stroke: fills.ink, strokeWidth: 2.5, strokeLinecap: 'round', fill: 'none' };
+const FACE_STROKE = { ...ROUND_STROKE, stroke: fills.ink, strokeWidth: 2.5 };
 
 export function CoupleIllustration() {
   return (

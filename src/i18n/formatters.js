@@ -70,3 +70,23 @@ export function formatShortName(name) {
   const truncatedName = `${[...name].slice(0, MAX_SHORT_NAME_LENGTH - 1).join('')}…`;
   return [name, name.split(' ')[0]].find(fitsLength) ?? truncatedName;
 }
+
+/** "Jan 5, 2026", in the device's zone and locale. */
+export function formatFullDate(instant) {
+  return new Date(instant).toLocaleDateString(undefined, { ...MONTH_AND_DAY, year: 'numeric' });
+}
+
+/** "America/New_York" → "New York". */
+export function formatTimezoneCity(timezone) {
+  const city = timezone.split('/').pop().replace(/_/g, ' ');
+  // The sign in a name such as Etc/GMT+5 is the opposite of the zone's offset.
+  return city.replace(/^GMT([+-])/, (_match, sign) => (sign === '+' ? 'UTC−' : 'UTC+'));
+}
+
+export function formatQuote(text) {
+  return translate('quote', { text });
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

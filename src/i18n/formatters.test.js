@@ -1,4 +1,11 @@
-import { formatDayName, formatMinuteCount, formatSecondCount, formatTimeAgo } from './formatters';
+import {
+  formatDayName,
+  formatMinuteCount,
+  formatSecondCount,
+  formatShortName,
+  formatTimeAgo,
+  formatTimezoneCity,
+} from './formatters';
 import { getErrorMessage } from './getErrorMessage';
 import { translate } from './index';
 
@@ -29,4 +36,21 @@ test('an unknown error code gets the general message', () => {
 test('template syntax in a name stays text', () => {
   const name = '$t(appName) {{name}} <b>';
   expect(translate('home:couple', { name })).toBe(`You and ${name}`);
+});
+
+test.each([
+  ['America/Argentina/Buenos_Aires', 'Buenos Aires'],
+  ['UTC', 'UTC'],
+  ['Etc/GMT+5', 'UTC−5'],
+])('the zone %s is displayed as %s', (timezone, expected) => {
+  expect(formatTimezoneCity(timezone)).toBe(expected);
+});
+
+test.each([
+  ['Mary Jane', 'Mary Jane'],
+  ['Maximiliana Wolfeschlegel', 'Maximiliana'],
+  ['Wolfeschlegelsteinhausen', 'Wolfeschlegel…'],
+  ['🦊'.repeat(15), `${'🦊'.repeat(13)}…`],
+])('the short form of %s is %s', (name, expected) => {
+  expect(formatShortName(name)).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { useSchemaForm } from '../../forms';
 import { useCurrentUser, useUpdateCurrentUser } from '../../session';
 import { useGenerateIdeas } from './api';
 
-const IdeaFormSchema = DateIdeasGenerateCreateBody.omit({ coupleId: true }).extend({
+const FORM_SCHEMA = DateIdeasGenerateCreateBody.omit({ coupleId: true }).extend({
   interests: MePartialUpdateBody.shape.interests,
 });
 
@@ -13,7 +13,7 @@ export function useIdeaForm({ onGenerated }) {
   const updateUser = useUpdateCurrentUser({ showsErrors: false });
   const generation = useGenerateIdeas();
   return useSchemaForm({
-    schema: IdeaFormSchema,
+    schema: FORM_SCHEMA,
     draftKey: 'dateIdeas.request',
     defaultValues: { budget: user.budget, city: user.city, interests: [] },
     async onSubmit({ budget, city, interests }) {

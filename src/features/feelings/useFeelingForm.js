@@ -4,7 +4,7 @@ import { FeelingsCreateBody } from '../../api/generated/schemas';
 import { useSchemaForm } from '../../forms';
 import { useFeelingDraftKey, useFeelingWrites } from './useFeelingWrites';
 
-const FeelingSchema = FeelingsCreateBody.pick({
+const FORM_SCHEMA = FeelingsCreateBody.pick({
   emotion: true,
   intensity: true,
   need: true,
@@ -19,7 +19,7 @@ export function useFeelingForm() {
   const isPrivateRef = useRef(false);
 
   const form = useSchemaForm({
-    schema: FeelingSchema,
+    schema: FORM_SCHEMA,
     defaultValues: DEFAULT_VALUES,
     draftKey: useFeelingDraftKey(),
     onSubmit(values) {

@@ -56,7 +56,7 @@ export function listRequestActions({ role, state, window }) {
 }
 
 /** Moves the requests that await the viewer's answer to the front. */
-export function sortByAttention(requests) {
+export function sortUnansweredFirst(requests) {
   return [...requests.filter(needsAnswer), ...requests.filter((request) => !needsAnswer(request))];
 }
 
@@ -64,7 +64,7 @@ export function sortByAttention(requests) {
 export function buildInboxRows(requests) {
   const getSection = (request) => (request.isActive ? request.role : 'earlier');
   return ['doer', 'beneficiary', 'earlier'].flatMap((section) => {
-    const rows = sortByAttention(requests)
+    const rows = sortUnansweredFirst(requests)
       .filter((request) => getSection(request) === section)
       .map((request) => ({ id: request.id, type: request.isActive ? 'active' : 'past', request }));
     return rows.length === 0 ? [] : [{ id: section, type: 'heading' }, ...rows];

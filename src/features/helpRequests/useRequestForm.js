@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { HelpRequestsCreateBody } from '../../api/generated/schemas';
 import { useSnackbar } from '../../components';
 import { useSchemaForm, validateValues } from '../../forms';
-import { useCoupleKey } from '../../session';
+import { useCoupleKey, usePartnerName } from '../../session';
 import { useCreateRequest, useRequestPreview } from './api';
 import { useShareRequest } from './useShareRequest';
 import { getModeKey } from './wording';
@@ -14,8 +14,9 @@ const FALLBACK_PREVIEW = { phrase: '', minutes: 15, window: 'none' };
  * Returns `{ form, request }`, where `request` is what submitting would send. Its minutes and
  * window follow the server's estimate for the task until the user sets them.
  */
-export function useRequestForm({ initialValues, isOffer, partnerName: name, onSent }) {
+export function useRequestForm({ initialValues, isOffer, onSent }) {
   const { t } = useTranslation('helpRequests');
+  const name = usePartnerName();
   const showSnackbar = useSnackbar();
   const shareRequest = useShareRequest();
   const { mutateAsync: createRequest } = useCreateRequest({ showsErrors: false });

@@ -1,15 +1,11 @@
 import { translate } from '../../i18n';
-import { formatMinuteCount } from '../../i18n/formatters';
+import { capitalizeText, formatMinuteCount } from '../../i18n/formatters';
 import { isOpenRequest } from './requestState';
 
 const MAX_SPOKEN_MINUTES = 90;
 
 function translateKey(key, values) {
   return translate(`helpRequests:${key}`, values);
-}
-
-function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function formatEstimate(minutes) {

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useApiClient } from '../../api';
-import { useScreen } from '../../components';
+import { useIsScreenVisible } from '../../components';
 import { useDeviceAdapters } from '../../device';
-import { useAccountValue, useIsForeground, useIsOnline } from '../../offline';
+import { useAccountValue, useIsOnline } from '../../offline';
 import { fetchRandomMoment } from './api';
 import { chooseMoment } from './chooseMoment';
 import { SHAKE_DURATION_MS } from './components/Jar';
@@ -15,8 +15,7 @@ function waitForDuration(durationMs) {
 /** The accelerometer runs only while the screen is visible. */
 function useShakeListener(onShake) {
   const { motionSensor } = useDeviceAdapters();
-  const { isFocused } = useScreen();
-  const isVisible = useIsForeground() && isFocused;
+  const isVisible = useIsScreenVisible();
   const handleShake = useEffectEvent(onShake);
   useEffect(() => {
     if (isVisible) return motionSensor.subscribeToShakes(() => handleShake());

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMomentWrites } from './api';
+import { useMomentWrites } from './useMomentWrites';
 
 /** `couple_ended` is the only code that rejects a moment's text, which is sent first. */
 export function isPhotoRejected({ attachment, syncStatus, syncErrorCode }) {

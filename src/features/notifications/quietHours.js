@@ -1,20 +1,21 @@
+import { DAY_DURATION_MS } from '../../calendar/dates';
+
 // In this module an `instant` is epoch milliseconds and a `time` is "HH:mm".
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const MINUTE_DURATION_MS = 60_000;
 
 function getDeviceUtcOffset(instant) {
-  return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
+  return -new Date(instant).getTimezoneOffset() * MINUTE_DURATION_MS;
 }
 
 function getMillisecondOfDay(time) {
   const [hours, minutes] = time.split(':').map(Number);
-  return (hours * 60 + minutes) * MINUTE_MS;
+  return (hours * 60 + minutes) * MINUTE_DURATION_MS;
 }
 
 /** How far a wall clock advances from one millisecond of the day to another. */
 function getClockDistance(from, to) {
-  return (to - from + DAY_MS) % DAY_MS;
+  return (to - from + DAY_DURATION_MS) % DAY_DURATION_MS;
 }
 
 function isQuietAt(millisecondOfDay, { quietStart, quietEnd }) {
@@ -33,7 +34,7 @@ export function isInQuietHours(time, quietHours) {
  */
 export function delayPastQuietHours(instant, quietHours, getUtcOffset = getDeviceUtcOffset) {
   const offset = getUtcOffset(instant);
-  const millisecondOfDay = (instant + offset) % DAY_MS;
+  const millisecondOfDay = (instant + offset) % DAY_DURATION_MS;
   if (!isQuietAt(millisecondOfDay, quietHours)) return instant;
 
   const end =

@@ -2,7 +2,7 @@ import { AnswerScreen } from './screens/AnswerScreen';
 import { RecordAnswerScreen } from './screens/RecordAnswerScreen';
 
 export { useTodayQuestion } from './api';
-export { QuestionsTab } from './components/QuestionsTab';
+export { QuestionsTab } from './screens/QuestionsTab';
 export { TodayQuestionRow } from './components/TodayQuestionRow';
 
 export const questionRoutes = [

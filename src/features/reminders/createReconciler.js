@@ -48,8 +48,8 @@ export function createReconciler(adapter) {
    * `unknownKinds`, whose items have not loaded. Calls run in order, and `signal` aborts one.
    */
   return function reconcileNotifications(options) {
-    const run = () => applyReminders(options);
-    lastRun = lastRun.then(run, run);
+    const startRun = () => applyReminders(options);
+    lastRun = lastRun.then(startRun, startRun);
     return lastRun;
   };
 }

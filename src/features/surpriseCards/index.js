@@ -1,7 +1,7 @@
 import { SurpriseCardFormScreen } from './screens/SurpriseCardFormScreen';
 import { SurpriseCardScreen } from './screens/SurpriseCardScreen';
 
-export { SurpriseCardsTab } from './components/SurpriseCardsTab';
+export { SurpriseCardsTab } from './screens/SurpriseCardsTab';
 
 export const surpriseCardRoutes = [
   {

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { formatShortName } from '../../i18n/formatters';
-import { useCurrentUser } from '../../session';
+import { useCurrentUser, usePartnerName } from '../../session';
 
 /** Who sent `card` and who is ready to reveal it. The user must have a partner. */
 export function useCardSummary(card) {
   const { t } = useTranslation('surpriseCards');
   const { id: userId, displayName, partner } = useCurrentUser();
   const isOwn = card.fromUserId === userId;
-  const partnerName = formatShortName(partner.displayName);
+  const partnerName = usePartnerName();
   return {
     isOwn,
     ownName: displayName,

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useScreen } from '../../components';
-import { useIsForeground } from '../../offline';
+import { useIsScreenVisible } from '../../components';
 import { useUnreadItems } from '../unreadItems';
 import { useShowCard } from './api';
 
@@ -9,8 +8,7 @@ import { useShowCard } from './api';
  * The server leaves such a card unread for the user who voted first.
  */
 export function useUnseenOpening(revealedCards) {
-  const { isFocused } = useScreen();
-  const isVisible = useIsForeground() && isFocused;
+  const isVisible = useIsScreenVisible();
   const unreadIds = useUnreadItems().map((item) => item.itemId);
   const showCard = useShowCard();
   // A card stays unread while offline, and must not open again on each return to the tab.

@@ -1,4 +1,5 @@
 import { translate } from '../../i18n';
+import { formatQuote } from '../../i18n/formatters';
 import { getPartnerName } from '../../session';
 
 function getHeadlineKey(thankYou, viewer) {
@@ -7,7 +8,7 @@ function getHeadlineKey(thankYou, viewer) {
 }
 
 function formatMessage({ text, entry }) {
-  if (text) return translate('thankYous:quote', { text });
+  if (text) return formatQuote(text);
   return entry ? null : translate('thankYous:noNote');
 }
 

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../api';
 import { UnreadItemsListResponse } from '../../api/generated/schemas';
-import { useScreen } from '../../components';
-import { useIsForeground, useIsOnline } from '../../offline';
+import { useIsScreenVisible, useScreen } from '../../components';
+import { useIsOnline } from '../../offline';
 import { UNREAD_KINDS } from './kinds';
 
 const NO_ITEMS = [];
@@ -36,9 +36,8 @@ export function useRetainedUnreadIds(kind) {
 
 /** While the screen is visible, marks the record `itemId`, or every item of `kinds`, as seen. */
 export function useMarkSeen({ itemId, kinds = [] }) {
-  const { isFocused } = useScreen();
-  const isForeground = useIsForeground();
-  const canMark = useIsOnline() && isForeground && isFocused;
+  const isVisible = useIsScreenVisible();
+  const canMark = useIsOnline() && isVisible;
   const joinedItemIds = useUnreadItems()
     .filter((item) => item.itemId === itemId || kinds.includes(item.kind))
     .map((item) => item.itemId)

@@ -1,16 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, IconTile, useIsKeyboardVisible } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconTile, useIsKeyboardVisible, useIsShortScreen } from '../../../components';
 import { spacing } from '../../../theme';
-
-const MIN_HEIGHT_FOR_ICON = 700;
 
 /** A form's heading. Its `icon` is hidden on a short screen and while the keyboard is open. */
 export function FormIntro({ icon, tone, title, message }) {
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.intro}>
-      {icon && !isKeyboardVisible && height >= MIN_HEIGHT_FOR_ICON && (
+      {icon && !isKeyboardVisible && !isShortScreen && (
         <View style={styles.icon}>
           <IconTile icon={icon} tone={tone} size={64} />
         </View>

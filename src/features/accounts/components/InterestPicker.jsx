@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, ChoiceGroup, IconButton, TextField } from '../../../components';
+import { capitalizeText } from '../../../i18n/formatters';
 import { spacing } from '../../../theme';
 import {
   isSameInterest,
@@ -71,9 +72,7 @@ export function InterestPicker({ value, onChange, error }) {
     const presetIcon = PRESET_INTEREST_ICONS.get(interest);
     return {
       value: selectedInterest ?? interest,
-      label: presetIcon
-        ? t(`interests.presets.${interest}`)
-        : interest[0].toUpperCase() + interest.slice(1),
+      label: presetIcon ? t(`interests.presets.${interest}`) : capitalizeText(interest),
       icon: selectedInterest ? Check : presetIcon,
     };
   }

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { ROUND_STROKE, SparkleShape } from '../../../components';
 import { illustrationColors as fills, useAppTheme } from '../../../theme';
 
-const DUSK_SKY = ['#8460EC', '#B583DE', '#F3A6C4', '#FFD2B4'];
-const NIGHT_SKY = ['#1B1040', '#321A73', '#6A44B8', '#B583DE'];
+const DUSK_SKY = ['#8460EC', fills.orchid, '#F3A6C4', '#FFD2B4'];
+const NIGHT_SKY = ['#1B1040', fills.night, '#6A44B8', fills.orchid];
 // Each is [x, y, radius].
 const STARS = [
   [28, 150, 2.5],
@@ -15,8 +16,6 @@ const STARS = [
   [250, 92, 3],
   [372, 132, 2],
 ];
-const SPARKLE_PATH = 'M0-8Q1-1 8 0Q1 1 0 8Q-1 1-8 0Q-1-1 0-8Z';
-const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 function Sky({ isNight }) {
   const gradientId = isNight ? 'welcomeNightSky' : 'welcomeDuskSky';
@@ -34,8 +33,8 @@ function Sky({ isNight }) {
         {STARS.map(([x, y, radius]) => (
           <Circle key={x} cx={x} cy={y} r={radius} />
         ))}
-        <Path d={SPARKLE_PATH} transform="translate(186 102)" />
-        <Path d={SPARKLE_PATH} transform="translate(34 106) scale(0.7)" />
+        <SparkleShape x={186} y={102} scale={0.8} fill={fills.white} />
+        <SparkleShape x={34} y={106} scale={0.55} fill={fills.white} />
       </G>
       <G fill={fills.cream}>
         <Circle cx="306" cy="232" r="104" opacity={isNight ? 0.06 : 0.14} />
@@ -55,7 +54,7 @@ function House() {
     <>
       <Path
         d="M171 178c-8-8 7-12 0-22"
-        {...LINE}
+        {...ROUND_STROKE}
         stroke={fills.white}
         strokeWidth="5"
         opacity="0.4"
@@ -91,7 +90,7 @@ function Garden() {
       <Ellipse cx="19" cy="256" rx="9" ry="16" fill={fills.mint} opacity="0.35" />
       <Path
         d="M202 264Q282 290 358 266M358 260V346"
-        {...LINE}
+        {...ROUND_STROKE}
         stroke={fills.night}
         strokeWidth="3"
       />
@@ -133,7 +132,7 @@ function Partners() {
       <Circle cx="278" cy="341" r="15.5" fill={fills.peach} />
       <Path
         d="M240 334q2.5-3 5 0M251 334q2.5-3 5 0M244 341q4 3.5 8 0M269 341q2.5-3 5 0M280 340q2.5-3 5 0M274 347q4 3 7-1"
-        {...LINE}
+        {...ROUND_STROKE}
         stroke={fills.ink}
         strokeWidth="1.8"
       />
@@ -151,7 +150,7 @@ function Flowers() {
   ];
   return flowers.map(([x, y, color]) => (
     <G key={x} transform={`translate(${x} ${y})`}>
-      <Path d="M0 0v20M0 12l4-4" {...LINE} stroke={fills.teal} strokeWidth="2" />
+      <Path d="M0 0v20M0 12l4-4" {...ROUND_STROKE} stroke={fills.teal} strokeWidth="2" />
       <Circle r="4" fill={color} />
     </G>
   ));

@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, useBottomInset } from '../../../components';
+import { AppText, Button, useBottomInset, useIsShortScreen } from '../../../components';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { PendingInviteNotice, usePendingInviteCode } from '../../couples';
 import { useProviderClients, useSignIn } from '../api';
@@ -11,7 +11,6 @@ import { ProviderButtons } from '../components/ProviderButtons';
 import { WelcomeScene } from '../components/WelcomeScene';
 import { getDeviceTimezone } from '../deviceTimezone';
 
-const SHORT_SCREEN_HEIGHT = 700;
 const MIN_SCENE_HEIGHT_FRACTION = 0.42;
 
 function SignInOptions({ navigation }) {
@@ -47,6 +46,7 @@ export function WelcomeScreen({ navigation }) {
   const { colors, shadows } = useAppTheme();
   const backgroundColor = colors.background;
   const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomInset();
   const minHeight = (height * MIN_SCENE_HEIGHT_FRACTION) / fontScale;
@@ -74,7 +74,7 @@ export function WelcomeScreen({ navigation }) {
           <AppText variant="bodyStrong" color="primary">
             {t('common:appName')}
           </AppText>
-          <AppText role="heading" variant={height < SHORT_SCREEN_HEIGHT ? 'title' : 'display'}>
+          <AppText role="heading" variant={isShortScreen ? 'title' : 'display'}>
             {t('welcome.title')}
           </AppText>
           <AppText color="secondaryText">{t('welcome.message')}</AppText>

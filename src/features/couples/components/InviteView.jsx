@@ -6,7 +6,7 @@ import { Button, CoupleIllustration, OfflineNotice, ScreenLayout } from '../../.
 import { useDeviceAdapters } from '../../../device';
 import { useCurrentUser } from '../../../session';
 import { useCreateInvite } from '../api';
-import { EnvelopeIllustration } from './illustrations';
+import { InviteIllustration } from './illustrations';
 import { InviteCard } from './InviteCard';
 import { PairingIntro } from './PairingIntro';
 import { SharingSummary } from './SharingSummary';
@@ -49,7 +49,7 @@ export function InviteView({ action, onEnterCode }) {
     <ScreenLayout hasGlow action={action} footer={footer}>
       <OfflineNotice message={t('offline')} />
       <PairingIntro
-        illustration={isOpen ? <EnvelopeIllustration width={176} /> : <CoupleIllustration />}
+        illustration={isOpen ? <InviteIllustration width={176} /> : <CoupleIllustration />}
         title={t(`${status}.title`)}
         message={t(`${status}.message`)}
       />

@@ -9,7 +9,7 @@ import {
 import { formatShortName } from '../../../i18n/formatters';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useInvite, useJoinCouple } from '../api';
-import { EnvelopeIllustration } from './illustrations';
+import { InviteIllustration } from './illustrations';
 import { PairingIntro } from './PairingIntro';
 import { SharingSummary } from './SharingSummary';
 
@@ -49,7 +49,7 @@ export function JoinConfirmationView({ code, onDismiss }) {
     <ScreenLayout hasGlow footer={footer}>
       <QueryStateView query={inviteQuery}>
         <PairingIntro
-          illustration={<EnvelopeIllustration width={240} />}
+          illustration={<InviteIllustration width={240} />}
           title={t('title', { name })}
           message={t('message')}
         />

@@ -24,7 +24,7 @@ export function PairedAnimation({ name, partnerName }) {
   const { colors } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  const interpolate = (from, to) =>
+  const interpolateProgress = (from, to) =>
     progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
   const outline = { boxShadow: `0 0 0 5px ${colors.surface}` };
 
@@ -44,8 +44,8 @@ export function PairedAnimation({ name, partnerName }) {
             styles.layer,
             {
               transform: [
-                { translateX: interpolate(0, x) },
-                { translateY: interpolate(0, y) },
+                { translateX: interpolateProgress(0, x) },
+                { translateY: interpolateProgress(0, y) },
                 { scale: progress },
               ],
             },
@@ -55,11 +55,13 @@ export function PairedAnimation({ name, partnerName }) {
         </Animated.View>
       ))}
       <Animated.View
-        style={[styles.layer, { transform: [{ translateX: interpolate(-120, -41) }] }]}
+        style={[styles.layer, { transform: [{ translateX: interpolateProgress(-120, -41) }] }]}
       >
         <Avatar name={name} size={AVATAR_SIZE} style={outline} />
       </Animated.View>
-      <Animated.View style={[styles.layer, { transform: [{ translateX: interpolate(120, 41) }] }]}>
+      <Animated.View
+        style={[styles.layer, { transform: [{ translateX: interpolateProgress(120, 41) }] }]}
+      >
         <Avatar name={partnerName} isPartner size={AVATAR_SIZE} style={outline} />
       </Animated.View>
     </View>

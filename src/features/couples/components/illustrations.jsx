@@ -4,7 +4,7 @@ import { illustrationColors as fills } from '../../../theme';
 
 const HEART_PATH = 'M0 12C-22-2-11-19 0-8C11-19 22-2 0 12Z';
 
-export function EnvelopeIllustration({ width }) {
+export function InviteIllustration({ width }) {
   return (
     <SpotIllustration tone="partner" width={width}>
       <G transform="rotate(-6 100 86)">

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -7,6 +6,7 @@ import {
   SyncStatusLabel,
   useIsShortScreen,
 } from '../../../components';
+import { formatQuote } from '../../../i18n/formatters';
 import { spacing } from '../../../theme';
 import { AnimatedCharacter } from '../characters/AnimatedCharacter';
 import { useFeelingHeadline } from '../useFeelingHeadline';
@@ -16,7 +16,6 @@ import { ReplyBubble } from './ReplyBubble';
 
 /** The character, headline, note, need and reply, for either partner. `children` follow them. */
 export function FeelingDetails({ feeling, children }) {
-  const { t } = useTranslation('feelings');
   const isShortScreen = useIsShortScreen();
   const headline = useFeelingHeadline(feeling);
   return (
@@ -32,7 +31,7 @@ export function FeelingDetails({ feeling, children }) {
       {feeling.note ? (
         <Card style={!isShortScreen && styles.largeCard}>
           <AppText variant="note" style={!isShortScreen && styles.largeNote}>
-            {t('quote', { text: feeling.note })}
+            {formatQuote(feeling.note)}
           </AppText>
           <NeedBadge need={feeling.need} />
         </Card>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatQuote } from '../../../i18n/formatters';
 import { UnreadCard } from '../../unreadItems';
 import { useFeelings } from '../api';
 import { EmotionCharacter } from '../characters/EmotionCharacter';
@@ -14,7 +15,7 @@ function LoadedFeelingCard({ item, feeling }) {
 
   if (item.kind === 'feeling_reply') {
     const text = feeling.reply?.text;
-    const preview = text?.length <= MAX_PREVIEW_LENGTH ? t('quote', { text }) : undefined;
+    const preview = text?.length <= MAX_PREVIEW_LENGTH ? formatQuote(text) : undefined;
     return <UnreadCard item={item} leading={leading} detail={preview} />;
   }
   const detailKey = feeling.need

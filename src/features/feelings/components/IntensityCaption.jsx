@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useClockValue } from '../../../calendar';
+import { useTimeAgo } from '../../../calendar';
 import { AppText } from '../../../components';
-import { formatTimeAgo } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { INTENSITIES } from '../vocabulary';
@@ -12,7 +11,7 @@ export function IntensityCaption({ feeling, segmentWidth }) {
   const { t } = useTranslation('feelings');
   const { colors } = useAppTheme();
   const authorColor = feeling.userId === useCurrentUser().id ? colors.primary : colors.partnerFill;
-  const timeAgo = useClockValue((time) => formatTimeAgo(feeling.createdAt, new Date(time)));
+  const timeAgo = useTimeAgo(feeling.createdAt);
   return (
     <View style={styles.caption}>
       <View aria-hidden style={styles.meter}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ButtonRow, IconButton, Notice, ScreenLayout } from '../../../components';
 import { usePartnerName } from '../../../session';

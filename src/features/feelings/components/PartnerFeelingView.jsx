@@ -24,7 +24,7 @@ export function PartnerFeelingView({ feeling }) {
       <Button label={t('common:actions.done')} onPress={navigation.goBack} />
     </ButtonRow>
   ) : (
-    <QuickReplies feeling={feeling} partnerName={name} onWriteOwn={openSheet} />
+    <QuickReplies feeling={feeling} onWriteOwn={openSheet} />
   );
 
   return (

@@ -2,12 +2,14 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, IconButton, LabeledField, useIsShortScreen } from '../../../components';
+import { usePartnerName } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { useReplyMutation } from '../api';
 import { listQuickReplies } from '../wording';
 
-export function QuickReplies({ feeling, partnerName, onWriteOwn }) {
+export function QuickReplies({ feeling, onWriteOwn }) {
   const { t } = useTranslation('feelings');
+  const partnerName = usePartnerName();
   const { colors } = useAppTheme();
   const isShortScreen = useIsShortScreen();
   const { mutate, isPending, variables } = useReplyMutation(feeling);

@@ -4,6 +4,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, SyncStatusLabel } from '../../../components';
+import { formatQuote } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { EmotionCharacter } from '../characters/EmotionCharacter';
@@ -30,7 +31,6 @@ function FeelingBadges({ feeling, isUnread }) {
 }
 
 export function TimelineRow({ feeling, isUnread = false }) {
-  const { t } = useTranslation('feelings');
   const navigation = useNavigation();
   const headline = useFeelingHeadline(feeling);
   return (
@@ -46,7 +46,7 @@ export function TimelineRow({ feeling, isUnread = false }) {
         </View>
         {Boolean(feeling.note) && (
           <AppText variant="note" numberOfLines={4}>
-            {t('quote', { text: feeling.note })}
+            {formatQuote(feeling.note)}
           </AppText>
         )}
         <FeelingBadges feeling={feeling} isUnread={isUnread} />

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SyncStatusLabel } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { illustrationColors, radii, spacing, useAppTheme } from '../../../theme';
 
 /** One person's note, as a taped piece of paper in their color. */
 export function GratitudeNote({ note, style }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { id: userId, partner } = useCurrentUser();
+  const userId = useCurrentUser().id;
+  const partnerName = usePartnerName();
   const isOwn = note.userId === userId;
   const tone = isOwn ? 'primary' : 'partner';
   return (
@@ -26,7 +27,7 @@ export function GratitudeNote({ note, style }) {
         {note.text}
       </AppText>
       <AppText variant="label" color={tone} numberOfLines={1}>
-        {isOwn ? t('you') : partner?.displayName}
+        {isOwn ? t('you') : partnerName}
       </AppText>
       <SyncStatusLabel record={note} />
     </Card>
@@ -37,11 +38,11 @@ export function GratitudeNote({ note, style }) {
 export function PartnerNotePlaceholder({ style }) {
   const { t } = useTranslation('gratitude');
   const { colors } = useAppTheme();
-  const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   return (
     <View style={[styles.placeholder, { borderColor: colors.partnerFill }, style]}>
       <AppText variant="detail" color="secondaryText" align="center">
-        {t('partnerPlaceholder', { name: partner?.displayName })}
+        {t('partnerPlaceholder', { name: partnerName })}
       </AppText>
     </View>
   );

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
-import { useCoupleKey, useCurrentUser } from '../../../session';
+import { useCoupleKey, useCurrentUser, usePartnerName } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { useGratitude, useGratitudeWrites } from '../api';
 import { SoloGratitude } from '../components/SoloGratitude';
@@ -47,6 +47,7 @@ export function GratitudeFormScreen({ navigation }) {
   const { colors } = useAppTheme();
   const { haptics } = useDeviceAdapters();
   const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   const { today, findStoredNote } = useGratitude();
   const { addNote, editNote, deleteNote } = useGratitudeWrites();
   // Saving refers to the state at opening, so that another device's later write is a conflict.
@@ -101,7 +102,7 @@ export function GratitudeFormScreen({ navigation }) {
         {...form.getFieldProps('text')}
         label={t('form.label')}
         placeholder={t('form.placeholder')}
-        hint={t('form.hint', { name: partner.displayName })}
+        hint={t('form.hint', { name: partnerName })}
         characterLimit={gratitudeCreateBodyTextMax}
         textVariant="note"
         multiline

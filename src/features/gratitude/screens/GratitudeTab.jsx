@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, OfflineNotice, RecordList, ScrollContent } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { useMarkSeen } from '../../unreadItems';
 import { useGratitude } from '../api';
@@ -13,6 +13,7 @@ import { SoloGratitude } from '../components/SoloGratitude';
 export function GratitudeTab() {
   const { t } = useTranslation('gratitude');
   const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   const { query, today, pastDays, failedNotes, findStoredNote } = useGratitude();
   useMarkSeen({ kinds: query.data ? ['gratitude'] : [] });
 
@@ -46,7 +47,7 @@ export function GratitudeTab() {
       emptyView={
         !hasNoteToday && (
           <AppText color="secondaryText" align="center" style={styles.emptyHint}>
-            {t('emptyHint', { name: partner.displayName })}
+            {t('emptyHint', { name: partnerName })}
           </AppText>
         )
       }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { EntryIcon } from '../../entries';
 import { formatRequestDetail, formatRequestTitle } from '../wording';
 import { CompleteRequestButton } from './RequestActions';
@@ -11,7 +10,7 @@ import { CompleteRequestButton } from './RequestActions';
 export function AcceptedRequestRow({ request }) {
   const { t } = useTranslation('helpRequests');
   const navigation = useNavigation();
-  const name = formatShortName(useCurrentUser().partner.displayName);
+  const name = usePartnerName();
   return (
     <ListRow
       leading={<EntryIcon entry={request} />}

@@ -2,10 +2,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useClockValue } from '../../../calendar';
+import { useTimeAgo } from '../../../calendar';
 import { AppText, Avatar, Card, ListRow, Notice } from '../../../components';
-import { formatTimeAgo, formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries';
 import { needsAnswer } from '../requestState';
@@ -15,8 +14,9 @@ import { RequestActions } from './RequestActions';
 import { RequestQuote } from './RequestQuote';
 import { RequestSteps } from './RequestSteps';
 
-function IncomingRequestCard({ request, partnerName }) {
-  const timeAgo = useClockValue((time) => formatTimeAgo(request.createdAt, new Date(time)));
+function IncomingRequestCard({ request }) {
+  const partnerName = usePartnerName();
+  const timeAgo = useTimeAgo(request.createdAt);
   return (
     <Card tone="partner">
       <View style={styles.sender}>
@@ -34,8 +34,9 @@ function IncomingRequestCard({ request, partnerName }) {
   );
 }
 
-function RequestStatusCard({ request, partnerName }) {
+function RequestStatusCard({ request }) {
   const { t } = useTranslation('helpRequests');
+  const partnerName = usePartnerName();
   const shareRequest = useShareRequest();
   return (
     <Card style={styles.statusCard}>
@@ -60,9 +61,8 @@ function RequestStatusCard({ request, partnerName }) {
 }
 
 export function ActiveRequestCard({ request }) {
-  const { partner } = useCurrentUser();
   const RequestCard = needsAnswer(request) ? IncomingRequestCard : RequestStatusCard;
-  return <RequestCard request={request} partnerName={formatShortName(partner.displayName)} />;
+  return <RequestCard request={request} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { useCalendar } from '../../../calendar';
 import { Button, ButtonRow, EnterTransition } from '../../../components';
 import { useCurrentUser } from '../../../session';
 import { useRequests } from '../api';
-import { hasReachedRequestLimit, isOpenRequest, sortByAttention } from '../requestState';
+import { hasReachedRequestLimit, isOpenRequest, sortUnansweredFirst } from '../requestState';
 import { getModeKey } from '../wording';
 import { ActiveRequestCard } from './ActiveRequestCard';
 import { PastRequestCard } from './PastRequestCard';
@@ -35,7 +35,7 @@ export function HelpSection({ overloadedUserId }) {
   if (query.isLoading) return null;
 
   const isOffer = overloadedUserId !== user.id;
-  const openRequests = sortByAttention(requests.filter(isOpenRequest));
+  const openRequests = sortUnansweredFirst(requests.filter(isOpenRequest));
   const request = openRequests.find(
     ({ fromUserId }) => !overloadedUserId || fromUserId === overloadedUserId,
   );

@@ -3,8 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { getWeekKey, useCalendar } from '../../../calendar';
 import { Card, IconButton, ListRow } from '../../../components';
-import { formatDayOfInstant, formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { formatDayOfInstant } from '../../../i18n/formatters';
+import { usePartnerName } from '../../../session';
 import { EntryIcon, useWeekEntries } from '../../entries';
 import { ThankEntryButton } from '../../thankYous';
 import { formatRequestStatus, formatRequestTitle } from '../wording';
@@ -25,8 +25,8 @@ function FollowUpButton({ request }) {
     return request.state === 'late' && <CompleteRequestButton request={request} />;
   }
   if (request.state === 'done') {
-    const isThisWeek = getWeekKey(getDateOfInstant(request.completedAt)) === currentWeekKey;
-    return isThisWeek && <ThankDoerButton entryId={request.entryId} weekKey={currentWeekKey} />;
+    const isCurrentWeek = getWeekKey(getDateOfInstant(request.completedAt)) === currentWeekKey;
+    return isCurrentWeek && <ThankDoerButton entryId={request.entryId} weekKey={currentWeekKey} />;
   }
   const task = formatRequestTitle(request);
   return (
@@ -41,14 +41,14 @@ function FollowUpButton({ request }) {
 }
 
 export function PastRequestCard({ request }) {
-  const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   const day = formatDayOfInstant(request.completedAt ?? request.respondedAt ?? request.createdAt);
   return (
     <Card isList>
       <ListRow
         leading={<EntryIcon entry={request} />}
         title={formatRequestTitle(request)}
-        subtitle={`${formatRequestStatus(request, formatShortName(partner.displayName))} · ${day}`}
+        subtitle={`${formatRequestStatus(request, partnerName)} · ${day}`}
         trailing={<FollowUpButton request={request} />}
       />
     </Card>

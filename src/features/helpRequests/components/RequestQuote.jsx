@@ -1,16 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AppText } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { AppText, useIsNarrowScreen } from '../../../components';
+import { formatQuote } from '../../../i18n/formatters';
 import { formatRequestSentence } from '../wording';
 
-const MIN_REGULAR_WIDTH = 360;
-
 export function RequestQuote({ request }) {
-  const { t } = useTranslation('helpRequests');
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <AppText variant="title" style={isNarrow && styles.narrowText}>
-      {t('quote', { text: formatRequestSentence(request) })}
+      {formatQuote(formatRequestSentence(request))}
     </AppText>
   );
 }

@@ -1,8 +1,6 @@
 import { Circle, Path, Rect } from 'react-native-svg';
-import { SpotIllustration } from '../../../components';
+import { ROUND_STROKE, SpotIllustration } from '../../../components';
 import { illustrationColors as fills } from '../../../theme';
-
-const ROUND_STROKE = { strokeLinecap: 'round', fill: 'none' };
 
 export function SharedBasketIllustration() {
   return (

@@ -15,8 +15,7 @@ import {
   LoadingPlaceholder,
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { useCreateRequest, useRequestSuggestions } from '../api';
 import { getModeKey } from '../wording';
@@ -25,7 +24,7 @@ import { RequestQuote } from './RequestQuote';
 function SuggestionPicker({ suggestions, isOffer }) {
   const { t } = useTranslation('helpRequests');
   const navigation = useNavigation();
-  const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   const { haptics } = useDeviceAdapters();
   const { mutate: createRequest, isPending, variables } = useCreateRequest();
   // Selecting by task keeps the card steady when a refetch reorders the list.
@@ -55,7 +54,7 @@ function SuggestionPicker({ suggestions, isOffer }) {
         <Button
           size="medium"
           icon={isOffer ? HandHelping : Send}
-          label={t(`${modeKey}.send`, { name: formatShortName(partner.displayName) })}
+          label={t(`${modeKey}.send`, { name: partnerName })}
           isLoading={isPending}
           onPress={() => createRequest(request)}
           style={styles.sendButton}

@@ -20,8 +20,7 @@ import {
   SoloPrompt,
   TextField,
 } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { useRequests } from '../api';
 import { RequestQuote } from '../components/RequestQuote';
@@ -32,15 +31,11 @@ import { getModeKey } from '../wording';
 
 const WINDOWS = HelpRequestsCreateResponse.shape.window.options;
 
-function RequestComposer({ navigation, route, partnerName }) {
+function RequestComposer({ navigation, route }) {
   const { t } = useTranslation('helpRequests');
+  const partnerName = usePartnerName();
   const { isOffer = false, ...initialValues } = route.params ?? {};
-  const { form, request } = useRequestForm({
-    initialValues,
-    isOffer,
-    partnerName,
-    onSent: closeForm,
-  });
+  const { form, request } = useRequestForm({ initialValues, isOffer, onSent: closeForm });
   const { requests } = useRequests();
   const isAtLimit = !isOffer && !form.isSubmitting && hasReachedRequestLimit(requests);
   const modeKey = getModeKey(isOffer);
@@ -130,8 +125,7 @@ function RequestComposer({ navigation, route, partnerName }) {
 export function HelpRequestFormScreen(screenProps) {
   const { t } = useTranslation('helpRequests');
   const { partner } = useCurrentUser();
-  if (partner)
-    return <RequestComposer {...screenProps} partnerName={formatShortName(partner.displayName)} />;
+  if (partner) return <RequestComposer {...screenProps} />;
   return (
     <ScreenLayout title={t('ask.compose')}>
       <SoloPrompt message={t('solo')} />

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Avatar,
+  CardSegment,
   FailedSyncActions,
   ListRow,
   SwipeableRow,
   SyncStatusLabel,
 } from '../../../components';
 import { useCurrentUser } from '../../../session';
-import { radii, spacing, useAppTheme } from '../../../theme';
+import { spacing, useAppTheme } from '../../../theme';
 import { EntryIcon, formatEntryDuration } from '../../entries';
 import { ThankEntryButton } from '../../thankYous';
 
@@ -36,7 +37,6 @@ function EntryDetails({ entry }) {
 /** One segment of a day's card. `actions` comes from `useEntryActions`. */
 export function EntryRow({ entry, isFirst, isLast, actions, onOpenMenu }) {
   const { t } = useTranslation('history');
-  const { colors } = useAppTheme();
   const user = useCurrentUser();
   const isOwn = entry.userId === user.id;
   const author = isOwn ? user : user.partner;
@@ -59,13 +59,10 @@ export function EntryRow({ entry, isFirst, isLast, actions, onOpenMenu }) {
   );
 
   return (
-    <View
-      style={[
-        styles.segment,
-        { backgroundColor: colors.surface, borderColor: colors.surfaceVariant },
-        isFirst && styles.firstSegment,
-        isLast && styles.lastSegment,
-      ]}
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}
     >
       {actions.repeat ? (
         <SwipeableRow leftAction={actions.repeat} rightAction={actions.remove}>
@@ -79,24 +76,13 @@ export function EntryRow({ entry, isFirst, isLast, actions, onOpenMenu }) {
         onEdit={actions.edit?.onPress}
         onDiscard={actions.discard?.onPress}
       />
-    </View>
+    </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
-  firstSegment: {
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastSegment: {
-    marginBottom: spacing.lg,
-    paddingBottom: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  segment: { paddingHorizontal: spacing.lg },
+  firstSegment: { paddingTop: spacing.sm },
+  lastSegment: { paddingBottom: spacing.sm },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
 });

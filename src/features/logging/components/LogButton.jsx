@@ -2,19 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { AppText, useIsKeyboardVisible } from '../../../components';
+import { AppText, useIsKeyboardVisible, useIsShortScreen } from '../../../components';
 import { useAppTheme } from '../../../theme';
 import { RecordButton } from '../../voice';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 /** It yields its space while the keyboard is open, so that the typed task stays visible. */
 export const LogButton = memo(function LogButton() {
   const { t } = useTranslation('logging');
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 100 : 124;
+  const size = useIsShortScreen() ? 100 : 124;
   if (useIsKeyboardVisible()) return null;
   return (
     <RecordButton

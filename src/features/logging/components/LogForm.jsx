@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import { AppText, Button, ScreenLayout, TextField } from '../../../components';
 import { useSchemaForm } from '../../../forms';
-import { formatMinuteCount } from '../../../i18n/formatters';
+import { formatMinuteCount, formatQuote } from '../../../i18n/formatters';
 import { parseTodoRequest, sumMinutes } from '../../entries';
 import { useAddTodo } from '../../todos';
 import { parseDrafts, validateDrafts } from '../drafts';
@@ -82,7 +82,7 @@ export function LogForm({
       )}
       {recording && (
         <AppText variant="detail" color="secondaryText">
-          {t('form.quote', { sentence })}
+          {formatQuote(sentence)}
         </AppText>
       )}
       {Boolean(todoTitle) && (

@@ -4,25 +4,24 @@ import {
   AppText,
   LoadingPlaceholder,
   OfflineIllustration,
+  ROUND_STROKE,
   SpotIllustration,
   StateMessage,
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { illustrationColors as fills } from '../../../theme';
 
-const STROKE = { fill: 'none', strokeLinecap: 'round' };
-
 function MicrophoneIllustration() {
   return (
     <SpotIllustration>
       <Path
         d="M62 74A38 38 0 0 0 138 74M100 112V127M82 128H118"
-        {...STROKE}
+        {...ROUND_STROKE}
         stroke={fills.violet}
         strokeWidth="7"
       />
       <Rect x="75" y="24" width="50" height="76" rx="25" fill={fills.lavender} />
-      <Path d="M90 58v3M110 58v3M95 74h10" {...STROKE} stroke={fills.ink} strokeWidth="3" />
+      <Path d="M90 58v3M110 58v3M95 74h10" {...ROUND_STROKE} stroke={fills.ink} strokeWidth="3" />
     </SpotIllustration>
   );
 }

@@ -8,7 +8,7 @@ import {
   FailedSyncActions,
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
-import { useMomentWrites } from '../api';
+import { useMomentWrites } from '../useMomentWrites';
 import { isPhotoRejected, useOpenMomentEditor } from '../useOpenMomentEditor';
 
 function RejectedPhotoActions({ moment }) {

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Button, ButtonRow } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, ButtonRow, useIsNarrowScreen } from '../../../components';
 import { spacing } from '../../../theme';
 import { useJarHeight } from '../useJarHeight';
 import { useMomentDraw } from '../useMomentDraw';
@@ -9,12 +9,10 @@ import { Jar } from './Jar';
 import { useAddMomentAction } from './JarStates';
 import { MomentSheet } from './MomentSheet';
 
-// Below this width the text is smaller and Add has no icon, so that Shake needs no scrolling.
-const MIN_REGULAR_WINDOW_WIDTH = 360;
-
 export function FilledJar({ momentCount, storedMoments, moments }) {
   const { t } = useTranslation('moments');
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  // A narrow screen gets smaller text and no Add icon, so that Shake needs no scrolling.
+  const isNarrow = useIsNarrowScreen();
   const { icon: addIcon, ...addAction } = useAddMomentAction();
   const { drawnMoment, isDrawing, drawMoment, closeMoment } = useMomentDraw({
     storedMoments,

@@ -1,4 +1,5 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { ROUND_STROKE } from '../../../components';
 import { illustrationColors as fills, useAppTheme } from '../../../theme';
 
 export const JAR_CANVAS = { width: 240, height: 312, neckY: 40 };
@@ -7,7 +8,6 @@ const GLASS_PATH =
   'M72 40V52C72 60 24 66 24 120V256C24 281 38 294 62 294H178C202 294 216 281 216 256V120C216 66 168 60 168 52V40Z';
 const HEART_PATH = 'M0 13C-27-3-11-22 0-8C11-22 27-3 0 13Z';
 const STAR_PATH = 'M0-12L4-5L12-3L7 3L8 11L0 8L-8 11L-7 3L-12-3L-4-5Z';
-const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 const NOTE_FILLS = ['apricot', 'lavender', 'mint', 'yellow', 'pink', 'sky', 'lime'];
 
 function FoldedNote({ fill }) {

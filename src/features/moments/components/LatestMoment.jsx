@@ -4,7 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconTile } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { hasPhoto, MomentPhoto } from './MomentPhoto';
 import { MomentSyncStatus } from './MomentSyncStatus';
@@ -16,7 +16,8 @@ export function LatestMoment({ moment }) {
   const { t } = useTranslation('moments');
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const { id: userId, partner } = useCurrentUser();
+  const userId = useCurrentUser().id;
+  const partnerName = usePartnerName();
   return (
     <Card onPress={() => navigation.navigate('AllMoments')} style={[styles.row, styles.card]}>
       {hasPhoto(moment) ? (
@@ -26,9 +27,7 @@ export function LatestMoment({ moment }) {
       )}
       <View style={styles.texts}>
         <AppText variant="label" color="secondaryText" numberOfLines={1}>
-          {moment.userId === userId
-            ? t('latestOwn')
-            : t('latestPartner', { name: partner.displayName })}
+          {moment.userId === userId ? t('latestOwn') : t('latestPartner', { name: partnerName })}
         </AppText>
         <AppText variant="note" numberOfLines={1}>
           {moment.text}

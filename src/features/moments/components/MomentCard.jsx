@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Card, ScalePressable } from '../../../components';
+import { formatFullDate } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { getCardAspectRatio, hasPhoto, MomentPhoto } from './MomentPhoto';
@@ -9,7 +10,6 @@ import { MomentSyncStatus } from './MomentSyncStatus';
 const PAPER_TONES = ['primary', 'partner', 'care', 'presence', 'rhythm'];
 const PREVIEW_LINE_COUNT = 6;
 const FOLD_SIZE = 22;
-const BYLINE_DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' };
 
 /** Each moment keeps one tone, which its id selects. */
 function getPaperTone({ id }) {
@@ -33,7 +33,7 @@ function Byline({ moment }) {
     <View style={styles.byline}>
       {author && <Avatar name={author.displayName} isPartner={author !== user} size={24} />}
       <AppText variant="caption" color="secondaryText" style={styles.date}>
-        {new Date(moment.createdAt).toLocaleDateString(undefined, BYLINE_DATE_FORMAT)}
+        {formatFullDate(moment.createdAt)}
       </AppText>
     </View>
   );

@@ -13,11 +13,12 @@ import {
 } from '../../../components';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
-import { useMoments, useMomentWrites } from '../api';
+import { useMoments } from '../api';
 import { FailedMoments } from '../components/FailedMoments';
 import { EmptyJar, SoloJar, useAddMomentAction } from '../components/JarStates';
 import { MomentCard } from '../components/MomentCard';
 import { MomentSheet } from '../components/MomentSheet';
+import { useMomentWrites } from '../useMomentWrites';
 import { useOpenMomentEditor } from '../useOpenMomentEditor';
 
 const MIN_TWO_COLUMN_WIDTH = 330;

@@ -7,10 +7,11 @@ import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
 import { useCoupleKey, useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
-import { useMoments, useMomentWrites } from '../api';
+import { useMoments } from '../api';
 import { Jar } from '../components/Jar';
 import { SoloJar } from '../components/JarStates';
 import { PhotoField } from '../components/PhotoField';
+import { useMomentWrites } from '../useMomentWrites';
 
 const MOMENT_TEXT_SCHEMA = MomentsCreateBody.pick({ text: true });
 

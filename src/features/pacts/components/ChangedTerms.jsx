@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
-import { listChangedTerms } from '../terms';
+import { listChangedTerms } from '../wording';
 
 /** The old and new value of each term that a proposal changes. */
 export function ChangedTerms({ pact }) {

@@ -9,7 +9,7 @@ import { Button, EnterTransition, IconTile, ListRow, MenuSheet } from '../../../
 import { formatClockTime } from '../../../i18n/formatters';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { getOccurrenceState } from '../occurrences';
-import { formatWeekday } from '../terms';
+import { formatWeekday } from '../wording';
 import { useOccurrenceActions } from '../useOccurrenceActions';
 
 const NO_BREAK_SPACE = '\u00A0';

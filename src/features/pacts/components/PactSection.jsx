@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText, Card, EnterTransition, ListRow } from '../../../components';
+import { Card, EnterTransition, ListRow, SectionHeading } from '../../../components';
 import { usePartnerName } from '../../../session';
-import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries';
-import { formatSchedule } from '../terms';
+import { formatSchedule } from '../wording';
 import { MemberAvatar } from './MemberAvatar';
 import { PactMenu } from './PactMenu';
 
@@ -36,9 +34,7 @@ export function PactSection({ status, pacts }) {
 
   return (
     <>
-      <AppText role="heading" variant="title" numberOfLines={2} style={styles.heading}>
-        {title}
-      </AppText>
+      <SectionHeading>{title}</SectionHeading>
       <Card isList role="group" aria-label={title}>
         {sectionPacts.map((pact) => (
           <PactRow key={pact.id} pact={pact} />
@@ -47,7 +43,3 @@ export function PactSection({ status, pacts }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: spacing.sm },
-});

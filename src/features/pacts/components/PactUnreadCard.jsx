@@ -1,7 +1,7 @@
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { UnreadCard } from '../../unreadItems';
 import { usePact } from '../api';
-import { formatLastChange } from '../terms';
+import { formatLastChange } from '../wording';
 
 export function PactUnreadCard({ item }) {
   const { partner } = useCurrentUser();

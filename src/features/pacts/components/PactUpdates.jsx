@@ -3,7 +3,7 @@ import { Notice } from '../../../components';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { useMarkSeen, useRetainedUnreadIds } from '../../unreadItems';
 import { usePact } from '../api';
-import { formatLastChange } from '../terms';
+import { formatLastChange } from '../wording';
 
 function UpdateNotice({ pactId }) {
   const { partner } = useCurrentUser();

@@ -15,7 +15,7 @@ import { usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { useNotificationPermission } from '../../notifications';
 import { usePactMutation } from '../api';
-import { formatLastChange } from '../terms';
+import { formatLastChange } from '../wording';
 import { ChangedTerms } from './ChangedTerms';
 import { ProposedTerms } from './ProposedTerms';
 

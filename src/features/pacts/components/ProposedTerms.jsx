@@ -6,7 +6,7 @@ import { AppText } from '../../../components';
 import { formatMinuteCount } from '../../../i18n/formatters';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
-import { formatAlertLead, formatSchedule } from '../terms';
+import { formatAlertLead, formatSchedule } from '../wording';
 import { MemberAvatar } from './MemberAvatar';
 
 function TermRow({ leading, children }) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText, DateTimePrompt, LabeledField, ScalePressable } from '../../../components';
+import { formatTimezoneCity } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { formatWallClockTime, getWallClockTime, parseWallClockTime } from '../../notifications';
@@ -15,7 +16,7 @@ export function TimeField({ value, onChange, error }) {
   const { timezone, couple } = useCurrentUser();
   const [isPicking, setIsPicking] = useState(false);
   const time = formatWallClockTime(value);
-  const city = couple.timezone.split('/').at(-1).replace(/_/g, ' ');
+  const city = formatTimezoneCity(couple.timezone);
   const hint = timezone === couple.timezone ? null : t('form.timezone', { city });
 
   function openPicker() {

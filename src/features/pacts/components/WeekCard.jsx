@@ -10,7 +10,7 @@ import { AppText, Button, Card, IconButton, QueryStateView } from '../../../comp
 import { spacing, useAppTheme } from '../../../theme';
 import { useOccurrences } from '../api';
 import { getOccurrenceKey, listDayOccurrences } from '../occurrences';
-import { formatWeekday, ISO_WEEKDAYS } from '../terms';
+import { formatWeekday, ISO_WEEKDAYS } from '../wording';
 import { PactOccurrenceRow } from './PactOccurrenceRow';
 import { WeekDayButton } from './WeekDayButton';
 

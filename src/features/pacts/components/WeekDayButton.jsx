@@ -7,7 +7,7 @@ import { useCalendar } from '../../../calendar';
 import { AppText, ScalePressable } from '../../../components';
 import { formatDayName } from '../../../i18n/formatters';
 import { radii, spacing, useAppTheme } from '../../../theme';
-import { formatWeekday } from '../terms';
+import { formatWeekday } from '../wording';
 import { MemberAvatar } from './MemberAvatar';
 
 const MARKER_SIZE = 20;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ChoiceGroup, LabeledField, ScalePressable } from '../../../components';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '../../../theme';
-import { findWeekdayPreset, formatWeekday, ISO_WEEKDAYS, WEEKDAY_PRESETS } from '../terms';
+import { findWeekdayPreset, formatWeekday, ISO_WEEKDAYS, WEEKDAY_PRESETS } from '../wording';
 
 /** `value` is a sorted array of ISO weekdays. */
 export function WeekdaysField({ value, onChange, error }) {

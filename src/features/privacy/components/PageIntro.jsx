@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, useIsShortScreen } from '../../../components';
 import { spacing } from '../../../theme';
 
-const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 700;
-
 export function PageIntro({ illustration: Illustration, title, message }) {
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.intro}>
-      <Illustration width={height >= MIN_HEIGHT_FOR_LARGE_ILLUSTRATION ? 168 : 112} />
+      <Illustration width={isShortScreen ? 112 : 168} />
       <AppText role="heading" variant="headline" align="center">
         {title}
       </AppText>

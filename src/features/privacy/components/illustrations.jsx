@@ -1,9 +1,8 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { SpotIllustration } from '../../../components';
+import { ROUND_STROKE, SpotIllustration } from '../../../components';
 import { illustrationColors as fills } from '../../../theme';
 
 const HEART_PATH = 'M0 9C-17-3-8-16 0-7C8-16 17-3 0 9Z';
-const LINE = { strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' };
 
 export function PadlockIllustration({ width }) {
   return (
@@ -14,7 +13,7 @@ export function PadlockIllustration({ width }) {
         d="M80 68V52A20 20 0 0 1 120 52V68"
         stroke={fills.lavender}
         strokeWidth="10"
-        {...LINE}
+        {...ROUND_STROKE}
       />
       <Rect x="63" y="64" width="74" height="64" rx="18" fill={fills.violet} />
       <Path d={HEART_PATH} transform="translate(100 97) scale(1.6)" fill={fills.apricot} />
@@ -50,7 +49,7 @@ export function TwoBoatsIllustration({ width }) {
         d="M40 114q7-5 14 0t14 0t14 0t14 0M114 101q6-4 12 0t12 0t12 0t12 0M98 127q6-4 12 0t12 0t12 0"
         stroke={fills.sky}
         strokeWidth="4"
-        {...LINE}
+        {...ROUND_STROKE}
       />
     </SpotIllustration>
   );
@@ -64,19 +63,19 @@ export function SunsetIllustration({ width }) {
         d="M112 42q5-5 9 1q4-6 9-1M136 54q4-4 7 1q3-5 7-1"
         stroke={fills.orchid}
         strokeWidth="2.5"
-        {...LINE}
+        {...ROUND_STROKE}
       />
       <Sailboat
         transform="translate(72 87) scale(0.9)"
         sailColor={fills.lavender}
         hullColor={fills.violet}
       />
-      <Path d="M42 102H162" stroke={fills.peach} strokeWidth="5" {...LINE} />
+      <Path d="M42 102H162" stroke={fills.peach} strokeWidth="5" {...ROUND_STROKE} />
       <Path
         d="M58 114H76M92 114H144M104 126H132"
         stroke={fills.apricot}
         strokeWidth="5"
-        {...LINE}
+        {...ROUND_STROKE}
       />
     </SpotIllustration>
   );
@@ -97,7 +96,7 @@ function PhotoAndNote() {
           d="M109 48H133M109 57H133M109 66H123"
           stroke={fills.cream}
           strokeWidth="3"
-          {...LINE}
+          {...ROUND_STROKE}
         />
       </G>
     </>
@@ -124,7 +123,7 @@ export function DownloadIllustration({ width }) {
         d="M100 87V107M91 99L100 108L109 99M87 118H113"
         stroke={fills.cream}
         strokeWidth="4.5"
-        {...LINE}
+        {...ROUND_STROKE}
       />
     </SpotIllustration>
   );

@@ -3,7 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Button, EnterTransition } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { getAnswerText } from '../answerDraft';
 import { useOpenQuestion } from '../api';
@@ -80,7 +80,8 @@ function EditRow({ question, name }) {
 }
 
 /** The answers to `question` as a conversation. The partner's is masked until the user answers. */
-export function AnswerBubbles({ question, partnerName }) {
+export function AnswerBubbles({ question }) {
+  const partnerName = usePartnerName();
   const { displayName } = useCurrentUser();
   const { ownAnswer, partnerAnswer, hasPartnerAnswered } = question;
   return (

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
 import { Card, IconTile, ListRow } from '../../../components';
 import { formatDayName } from '../../../i18n/formatters';
+import { usePartnerName } from '../../../session';
 import { spacing } from '../../../theme';
 import { useOpenQuestion } from '../api';
 import { useAnswerDraft } from '../useAnswerDraft';
@@ -21,8 +22,9 @@ const TILES_BY_MOOD = {
   deep: { icon: Heart, tone: 'presence' },
 };
 
-export function PastQuestionCard({ question, partnerName }) {
+export function PastQuestionCard({ question }) {
   const { t } = useTranslation('questions');
+  const partnerName = usePartnerName();
   const { todayDate } = useCalendar();
   const openQuestion = useOpenQuestion();
   const { hasUnsentDraft } = useAnswerDraft(question);
@@ -37,7 +39,7 @@ export function PastQuestionCard({ question, partnerName }) {
       <Card isList>
         <ListRow {...headingProps} />
         <View style={styles.answers}>
-          <AnswerBubbles question={question} partnerName={partnerName} />
+          <AnswerBubbles question={question} />
         </View>
       </Card>
     );

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
 import { AppText, Button, ButtonRow, Card, useIsShortScreen } from '../../../components';
 import { formatDayName } from '../../../i18n/formatters';
+import { usePartnerName } from '../../../session';
 import { illustrationColors, radii, spacing, useAppTheme } from '../../../theme';
 import { useOpenQuestion } from '../api';
 import { useAnswerDraft } from '../useAnswerDraft';
@@ -61,14 +62,15 @@ function AnswerButtons({ question }) {
   );
 }
 
-export function TodayQuestionCard({ question, partnerName }) {
+export function TodayQuestionCard({ question }) {
   const { t } = useTranslation('questions');
+  const partnerName = usePartnerName();
   return (
     <Card style={styles.card}>
       <QuestionBanner question={question} />
       <View style={styles.body}>
         {question.ownAnswer || question.hasPartnerAnswered ? (
-          <AnswerBubbles question={question} partnerName={partnerName} />
+          <AnswerBubbles question={question} />
         ) : (
           <AppText color="secondaryText">{t('status.unanswered', { name: partnerName })}</AppText>
         )}

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { useOpenQuestion } from '../api';
 import { useAnswerDraft } from '../useAnswerDraft';
 
@@ -17,7 +16,7 @@ function getSummaryKey({ ownAnswer, hasPartnerAnswered }, hasUnsentDraft) {
 export function TodayQuestionRow({ question }) {
   const { t } = useTranslation('questions');
   const navigation = useNavigation();
-  const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   const openQuestion = useOpenQuestion();
   const { hasUnsentDraft } = useAnswerDraft(question);
 
@@ -31,7 +30,7 @@ export function TodayQuestionRow({ question }) {
       leading={<IconTile icon={MessageCircleHeart} tone="presence" />}
       title={question.text}
       subtitle={t(getSummaryKey(question, hasUnsentDraft), {
-        name: formatShortName(partner.displayName),
+        name: partnerName,
       })}
       onPress={handlePress}
     />

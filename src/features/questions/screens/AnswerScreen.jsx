@@ -13,15 +13,15 @@ import {
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { validateValues } from '../../../forms';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { MicrophoneNotice } from '../../voice';
 import { hasContent } from '../answerDraft';
 import { useSendAnswer } from '../api';
 import { AnswerBubbles } from '../components/AnswerBubbles';
 import { AnswerFields } from '../components/AnswerFields';
 import { QuestionLoader } from '../components/QuestionLoader';
-import { useAnswerDraft, useDraftTranscription } from '../useAnswerDraft';
+import { useAnswerDraft } from '../useAnswerDraft';
+import { useDraftTranscription } from '../useDraftTranscription';
 
 const TEXT_SCHEMA = QuestionsAnswerUpdateBody.pick({ text: true });
 
@@ -29,7 +29,7 @@ function AnswerForm({ navigation, question, microphoneProblem }) {
   const { t } = useTranslation('questions');
   const { haptics } = useDeviceAdapters();
   const isShortScreen = useIsShortScreen();
-  const name = formatShortName(useCurrentUser().partner.displayName);
+  const name = usePartnerName();
   const { draft, hasUnsentDraft, clearDraft } = useAnswerDraft(question);
   const transcriptionStatus = useDraftTranscription(question);
   const [isValidating, setIsValidating] = useState(false);
@@ -81,7 +81,7 @@ function AnswerForm({ navigation, question, microphoneProblem }) {
       <OfflineNotice message={t('offline')} />
       {Boolean(microphoneProblem) && <MicrophoneNotice reason={microphoneProblem} />}
       {isLocked && !hasUnsentDraft ? (
-        <AnswerBubbles question={question} partnerName={name} />
+        <AnswerBubbles question={question} />
       ) : (
         <AnswerFields
           question={question}

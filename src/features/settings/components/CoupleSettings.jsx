@@ -3,8 +3,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../../../components';
+import { formatTimezoneCity } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
-import { formatTimezoneCity } from '../formatTimezoneCity';
 import { SettingsRow } from './SettingsGroup';
 
 export function CoupleSettings() {

@@ -19,8 +19,9 @@ import { BalanceChipSetting } from '../../balance';
 import { PrivacySettings } from '../../privacy';
 import { AppearanceSetting } from '../components/AppearanceSetting';
 import { CoupleSettings } from '../components/CoupleSettings';
+import { OtherDevicesSetting } from '../components/OtherDevicesSetting';
 import { SettingsGroup, SettingsRow } from '../components/SettingsGroup';
-import { OtherDevicesSetting, SignOutButton } from '../components/signOutSettings';
+import { SignOutButton } from '../components/SignOutButton';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');

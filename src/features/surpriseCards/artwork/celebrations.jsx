@@ -1,6 +1,7 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { SparkleShape } from '../../../components';
 import { illustrationColors as fills } from '../../../theme';
-import { CloudShape, Dots, GradientBackdrop, HeartShape, StarShape } from './shapes';
+import { CloudShape, Dots, GradientBackdrop, HeartShape } from './shapes';
 
 const PETAL_ANGLES = [0, 60, 120, 180, 240, 300];
 const FLAG_FILLS = [fills.pink, fills.yellow, fills.mint, fills.peach, fills.sky];
@@ -102,8 +103,8 @@ export function PartyArtwork() {
       <Path d="M0 6Q150 54 300 6" stroke={fills.cream} strokeWidth="1.5" fill="none" />
       <Bunting />
       <Dots points={SPECK_POINTS} fill={fills.cream} />
-      <StarShape x={52} y={122} scale={1.2} fill={fills.yellow} />
-      <StarShape x={252} y={110} scale={1.4} fill={fills.yellow} />
+      <SparkleShape x={52} y={122} scale={1.2} fill={fills.yellow} />
+      <SparkleShape x={252} y={110} scale={1.4} fill={fills.yellow} />
       {[128, 150, 172].map((x) => (
         <G key={x}>
           <Rect x={x - 3} y="98" width="6" height="28" rx="2" fill={fills.mint} />

@@ -1,8 +1,8 @@
 import { Circle, Path } from 'react-native-svg';
+import { ROUND_STROKE, SparkleShape } from '../../../components';
 import { illustrationColors as fills } from '../../../theme';
-import { CloudShape, Dots, GradientBackdrop, HeartShape, StarShape } from './shapes';
+import { CloudShape, Dots, GradientBackdrop, HeartShape } from './shapes';
 
-const LINE = { fill: 'none', strokeLinecap: 'round' };
 // prettier-ignore
 const STAR_POINTS = [
   [20, 26, 1.5], [34, 104, 1.2], [140, 20, 1.5], [168, 62, 1.2], [188, 104, 1.5], [276, 22, 1.2],
@@ -31,7 +31,7 @@ export function SunsetArtwork() {
       <Path d="M0 200V168Q60 160 130 186Q210 196 300 178V200Z" fill={fills.night} />
       <Path
         d="M206 50q8-8 14 1q6-9 14-1M238 68q6-6 10 1q4-7 10-1"
-        {...LINE}
+        {...ROUND_STROKE}
         stroke={fills.indigo}
         strokeWidth="2.5"
       />
@@ -45,12 +45,12 @@ export function StarlightArtwork() {
     <>
       <GradientBackdrop colors={[fills.night, fills.indigo, fills.orchid]} />
       <Dots points={STAR_POINTS} fill={fills.lilac} />
-      <Path d={constellationPath} {...LINE} stroke={fills.lavender} opacity={0.7} />
+      <Path d={constellationPath} {...ROUND_STROKE} stroke={fills.lavender} opacity={0.7} />
       <Dots points={CONSTELLATION_POINTS} fill={fills.cream} />
       <Circle cx="228" cy="60" r="40" fill={fills.cream} opacity={0.08} />
       <Path d="M226 34A26 26 0 1 0 253 68A22 22 0 0 1 226 34Z" fill={fills.yellow} />
-      <StarShape x={250} y={42} scale={0.7} fill={fills.cream} />
-      <StarShape x={176} y={30} scale={0.5} fill={fills.yellow} />
+      <SparkleShape x={250} y={42} scale={0.7} fill={fills.cream} />
+      <SparkleShape x={176} y={30} scale={0.5} fill={fills.yellow} />
       <Path d="M0 160Q50 132 110 160T300 148V200H0Z" fill={fills.indigo} />
       <Path d="M128 178V160a13 13 0 0 1 26 0V178Z" fill={fills.lavender} />
       <Circle cx="142" cy="136" r="9" fill={fills.lavender} />
@@ -71,7 +71,7 @@ export function SailingArtwork() {
       <CloudShape x={54} y={54} scale={1.2} fill={fills.white} />
       <CloudShape x={262} y={78} scale={0.9} fill={fills.white} />
       <Path d={`M-10 146${waves}`} fill={fills.mint} />
-      <Path d="M150 26V140" {...LINE} stroke={fills.indigo} strokeWidth="3" />
+      <Path d="M150 26V140" {...ROUND_STROKE} stroke={fills.indigo} strokeWidth="3" />
       <Path d="M151 24L172 31L151 38Z" fill={fills.coral} />
       <Path d="M145 40Q104 78 96 128H145Z" fill={fills.violet} />
       <Path d="M155 52Q192 84 200 128H155Z" fill={fills.peach} />
@@ -80,7 +80,7 @@ export function SailingArtwork() {
       <Path d={`M-24 164${waves}`} fill={fills.teal} />
       <Path
         d="M34 186q8-6 16 0t16 0M134 188q8-6 16 0t16 0M234 184q8-6 16 0t16 0"
-        {...LINE}
+        {...ROUND_STROKE}
         stroke={fills.mint}
         strokeWidth="2.5"
       />

@@ -31,16 +31,6 @@ export function HeartShape({ x, y, scale = 1, angle = 0, fill }) {
   );
 }
 
-export function StarShape({ x, y, scale = 1, fill }) {
-  return (
-    <Path
-      d="M0-10Q1.5-1.5 10 0Q1.5 1.5 0 10Q-1.5 1.5-10 0Q-1.5-1.5 0-10Z"
-      transform={`translate(${x} ${y}) scale(${scale})`}
-      fill={fill}
-    />
-  );
-}
-
 export function CloudShape({ x, y, scale = 1, fill }) {
   return (
     <Path

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Card } from '../../../components';
+import { formatFullDate } from '../../../i18n/formatters';
 import { radii, spacing } from '../../../theme';
 import { useShowCard } from '../api';
 import { useCardSummary } from '../useCardSummary';
 import { CardArtwork } from './CardArtwork';
-
-const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' };
 
 /** A revealed card in the two-column collection. */
 export function CollectionTile({ card, isLeftColumn }) {
@@ -26,7 +25,7 @@ export function CollectionTile({ card, isLeftColumn }) {
       <View style={styles.byline}>
         <Avatar name={senderName} isPartner={!isOwn} size={22} />
         <AppText variant="caption" color="secondaryText" style={styles.date}>
-          {new Date(card.revealedAt).toLocaleDateString(undefined, DATE_FORMAT)}
+          {formatFullDate(card.revealedAt)}
         </AppText>
       </View>
     </Card>

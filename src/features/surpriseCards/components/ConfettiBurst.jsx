@@ -13,15 +13,15 @@ function buildPieceStyle(progress, index) {
   const distance = 70 + (index / PIECE_COUNT) * 130;
   const x = Math.cos(index * GOLDEN_ANGLE) * distance;
   const y = Math.sin(index * GOLDEN_ANGLE) * distance;
-  const interpolate = (outputRange) =>
+  const interpolateProgress = (outputRange) =>
     progress.interpolate({ inputRange: [0, 0.5, 1], outputRange });
   return {
     backgroundColor: PIECE_FILLS[index % PIECE_FILLS.length],
-    opacity: interpolate([1, 1, 0]),
+    opacity: interpolateProgress([1, 1, 0]),
     transform: [
-      { translateX: interpolate([0, x * 0.85, x]) },
-      { translateY: interpolate([0, y, y + 110]) },
-      { rotate: interpolate(['0deg', `${x * 2}deg`, `${x * 4}deg`]) },
+      { translateX: interpolateProgress([0, x * 0.85, x]) },
+      { translateY: interpolateProgress([0, y, y + 110]) },
+      { rotate: interpolateProgress(['0deg', `${x * 2}deg`, `${x * 4}deg`]) },
     ],
   };
 }

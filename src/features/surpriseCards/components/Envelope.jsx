@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { SparkleShape } from '../../../components';
 import { illustrationColors as fills } from '../../../theme';
 import { CARD_DESIGNS } from '../artwork/designs';
-import { CANVAS, Dots, HeartShape, StarShape } from '../artwork/shapes';
+import { CANVAS, Dots, HeartShape } from '../artwork/shapes';
 import { CardArtwork } from './CardArtwork';
 
 const POCKET_PATH = 'M0 12L150 112L300 12V184a16 16 0 0 1-16 16H16a16 16 0 0 1-16-16Z';
@@ -42,19 +43,19 @@ function WaxSeal({ fill }) {
 }
 
 function buildOpeningStyles(progress, height) {
-  const interpolate = (inputRange, outputRange) =>
+  const interpolateProgress = (inputRange, outputRange) =>
     progress.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
   return {
     seal: {
-      opacity: interpolate([0.1, 0.2], [1, 0]),
-      transform: [{ scale: interpolate([0, 0.2], [1, 1.5]) }],
+      opacity: interpolateProgress([0.1, 0.2], [1, 0]),
+      transform: [{ scale: interpolateProgress([0, 0.2], [1, 1.5]) }],
     },
-    closedFlap: { transform: [{ scaleY: interpolate([0.2, 0.34], [1, COLLAPSED_SCALE]) }] },
-    openFlap: { transform: [{ scaleY: interpolate([0.34, 0.46], [COLLAPSED_SCALE, 1]) }] },
-    card: { transform: [{ translateY: interpolate([0.46, 0.85], [0, -height * 0.6]) }] },
+    closedFlap: { transform: [{ scaleY: interpolateProgress([0.2, 0.34], [1, COLLAPSED_SCALE]) }] },
+    openFlap: { transform: [{ scaleY: interpolateProgress([0.34, 0.46], [COLLAPSED_SCALE, 1]) }] },
+    card: { transform: [{ translateY: interpolateProgress([0.46, 0.85], [0, -height * 0.6]) }] },
     envelope: {
-      opacity: interpolate([0.9, 1], [1, 0]),
-      transform: [{ translateY: interpolate([0.3, 0.85], [0, height * 0.2]) }],
+      opacity: interpolateProgress([0.9, 1], [1, 0]),
+      transform: [{ translateY: interpolateProgress([0.3, 0.85], [0, height * 0.2]) }],
     },
   };
 }
@@ -86,9 +87,9 @@ export function Envelope({ design, width, openingProgress }) {
       <Layer>
         <Path d={POCKET_PATH} fill={envelopeFill} />
         <Path d={POCKET_FOLD_PATH} fill={fills.white} opacity={0.14} />
-        <StarShape x={34} y={104} scale={0.8} fill={fills.cream} />
-        <StarShape x={268} y={92} scale={0.6} fill={fills.cream} />
-        <StarShape x={252} y={120} scale={0.4} fill={fills.cream} />
+        <SparkleShape x={34} y={104} scale={0.8} fill={fills.cream} />
+        <SparkleShape x={268} y={92} scale={0.6} fill={fills.cream} />
+        <SparkleShape x={252} y={120} scale={0.4} fill={fills.cream} />
       </Layer>
       <Layer isHinged style={openingStyles.closedFlap}>
         <Path d="M0 14L134 126q16 12 32 0L300 14Z" fill={fills.ink} opacity={0.14} />

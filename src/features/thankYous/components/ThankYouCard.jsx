@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentMinute } from '../../../calendar';
+import { useTimeAgo } from '../../../calendar';
 import { AppText, Card, FailedSyncActions, SyncStatusLabel } from '../../../components';
-import { formatTimeAgo } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { EntryIcon } from '../../entries';
@@ -15,7 +14,7 @@ export function ThankYouCard({ thankYou, onOpenForm }) {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const now = new Date(useCurrentMinute());
+  const timeAgo = useTimeAgo(thankYou.createdAt);
   const { revertToDraft, discardChanges } = useThankYouWrites();
   const { headline, message, entryTitle } = describeThankYou(thankYou, user);
   const isOwn = thankYou.fromUserId === user.id;
@@ -39,7 +38,7 @@ export function ThankYouCard({ thankYou, onOpenForm }) {
             {headline}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {formatTimeAgo(thankYou.createdAt, now)}
+            {timeAgo}
           </AppText>
         </View>
         {message && <AppText variant="note">{message}</AppText>}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useCurrentMinute } from '../../../calendar';
+import { useTimeAgo } from '../../../calendar';
 import { AppText, Card, ListRow, SyncStatusLabel } from '../../../components';
-import { formatTimeAgo } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { EntryIcon } from '../../entries';
@@ -14,7 +13,7 @@ const ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT = 0.36;
 export function ThankYouDetails({ thankYou }) {
   const { t } = useTranslation('thankYous');
   const { height } = useWindowDimensions();
-  const now = new Date(useCurrentMinute());
+  const timeAgo = useTimeAgo(thankYou.createdAt);
   const { headline, message, entryTitle } = describeThankYou(thankYou, useCurrentUser());
   return (
     <View style={styles.container}>
@@ -24,7 +23,7 @@ export function ThankYouDetails({ thankYou }) {
           {headline}
         </AppText>
         <AppText variant="detail" color="secondaryText">
-          {formatTimeAgo(thankYou.createdAt, now)}
+          {timeAgo}
         </AppText>
         <SyncStatusLabel record={thankYou} />
       </View>

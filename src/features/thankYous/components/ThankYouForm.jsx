@@ -7,7 +7,7 @@ import { usePromptEntries } from '../usePromptEntries';
 import { useThankYouDraftKey, useThankYouWrites } from '../useThankYouWrites';
 import { EntryPrompts } from './EntryPrompts';
 
-const TextSchema = ThankYousCreateBody.pick({ text: true });
+const TEXT_SCHEMA = ThankYousCreateBody.pick({ text: true });
 
 export function ThankYouForm({ onSent }) {
   const { t } = useTranslation('thankYous');
@@ -20,7 +20,7 @@ export function ThankYouForm({ onSent }) {
     draftKey: useThankYouDraftKey(),
     validate({ text, entryId }) {
       if (!text.trim() && !findEntry(entryId)) return { text: t('sheet.nothingToSend') };
-      return validateValues(TextSchema, { text });
+      return validateValues(TEXT_SCHEMA, { text });
     },
     onSubmit({ text, entryId }) {
       sendThankYou({ text, entry: findEntry(entryId) });

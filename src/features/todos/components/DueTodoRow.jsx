@@ -3,8 +3,8 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ListRow } from '../../../components';
 import { formatClockTime } from '../../../i18n/formatters';
-import { useTodoWrites } from '../api';
 import { getPlannedTime } from '../groupTodos';
+import { useTodoWrites } from '../useTodoWrites';
 
 export function DueTodoRow({ todo }) {
   const { t } = useTranslation('todos');

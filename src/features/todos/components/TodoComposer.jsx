@@ -7,7 +7,7 @@ import { EnterTransition, IconButton, TextField } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useSchemaForm } from '../../../forms';
 import { spacing } from '../../../theme';
-import { useAddTodo } from '../api';
+import { useAddTodo } from '../useTodoWrites';
 import { validateTodo } from '../validateTodo';
 import { ReminderChips } from './ReminderChips';
 

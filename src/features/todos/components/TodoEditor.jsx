@@ -21,7 +21,7 @@ import {
   NotificationPermissionNotice,
   QuietHoursNotice,
 } from '../../notifications';
-import { useTodoWrites } from '../api';
+import { useTodoWrites } from '../useTodoWrites';
 import { validateTodo } from '../validateTodo';
 import { TodoTimeRow } from './TodoTimeRow';
 

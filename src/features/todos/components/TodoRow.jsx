@@ -3,21 +3,25 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FailedSyncActions, ScalePressable, SwipeableRow } from '../../../components';
-import { radii, spacing, useAppTheme } from '../../../theme';
+import {
+  AppText,
+  CardSegment,
+  FailedSyncActions,
+  ScalePressable,
+  SwipeableRow,
+} from '../../../components';
+import { spacing } from '../../../theme';
 import { TodoCheckbox } from './TodoCheckbox';
 import { TodoDetails } from './TodoDetails';
 
 /** One segment of a group's card. `writes` comes from `useTodoWrites`. */
 export function TodoRow({ todo, isFirst, isLast, writes }) {
-  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const openTodo = () => navigation.navigate('Todo', { todoId: todo.id });
   const toggleTodo = () => (todo.done ? writes.reopenTodo(todo) : writes.completeTodo(todo));
-  const segmentColors = { backgroundColor: colors.surface, borderColor: colors.surfaceVariant };
 
   return (
-    <View style={[styles.segment, segmentColors, isFirst && styles.first, isLast && styles.last]}>
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.segment}>
       <SwipeableRow
         leftAction={{ icon: todo.done ? Undo2 : Check, tone: 'care', onPress: toggleTodo }}
         rightAction={{ icon: Trash, tone: 'error', onPress: () => writes.deleteTodo(todo) }}
@@ -43,18 +47,12 @@ export function TodoRow({ todo, isFirst, isLast, writes }) {
           onDiscard={() => writes.discardChanges(todo)}
         />
       </View>
-    </View>
+    </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: {
-    marginBottom: spacing.lg,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  segment: { overflow: 'hidden', borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 6, paddingRight: spacing.lg },
   texts: { flex: 1, justifyContent: 'center', minHeight: 56, paddingVertical: 10 },
   doneTitle: { textDecorationLine: 'line-through' },

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice, OfflineNotice, RecordList, StateMessage } from '../../../components';
 import { motion } from '../../../theme';
 import { NotificationPermissionNotice } from '../../notifications';
-import { useTodoGroups, useTodos, useTodoWrites } from '../api';
+import { useTodoGroups, useTodos } from '../api';
 import { ChecklistIllustration, TeacupIllustration } from '../components/illustrations';
 import { TodoComposer } from '../components/TodoComposer';
 import { TodoGroupHeading } from '../components/TodoGroupHeading';
 import { TodoRow } from '../components/TodoRow';
 import { buildTodoRows } from '../groupTodos';
+import { useTodoWrites } from '../useTodoWrites';
 
 function TodoListHeader({ todos, isComplete }) {
   const { t } = useTranslation('todos');

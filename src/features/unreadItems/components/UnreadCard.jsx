@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useClockValue } from '../../../calendar';
+import { useTimeAgo } from '../../../calendar';
 import { Card, ListRow } from '../../../components';
-import { formatTimeAgo } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { usePartnerName } from '../../../session';
 import { radii, useAppTheme } from '../../../theme';
 import { getUnreadItemRoute, UNREAD_KINDS } from '../kinds';
 
@@ -13,8 +12,8 @@ export function UnreadCard({ item, leading, title, detail }) {
   const { t } = useTranslation('unreadItems');
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const { partner } = useCurrentUser();
-  const timeAgo = useClockValue((time) => formatTimeAgo(item.createdAt, new Date(time)));
+  const partnerName = usePartnerName();
+  const timeAgo = useTimeAgo(item.createdAt);
   const { name, params } = getUnreadItemRoute(item);
   const Icon = UNREAD_KINDS[item.kind].icon;
 
@@ -28,7 +27,7 @@ export function UnreadCard({ item, leading, title, detail }) {
             </View>
           )
         }
-        title={title ?? t(item.kind, { name: partner?.displayName })}
+        title={title ?? t(item.kind, { name: partnerName })}
         subtitle={detail ? `${detail} · ${timeAgo}` : timeAgo}
         hasChevron
       />

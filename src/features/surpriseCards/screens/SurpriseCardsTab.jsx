@@ -1,28 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
-  AppText,
   Button,
   OfflineNotice,
   QueryStateView,
   RecordList,
   ScrollContent,
+  SectionHeading,
   StateMessage,
 } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
-import { spacing } from '../../../theme';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { useCards } from '../api';
 import { useUnseenOpening } from '../useUnseenOpening';
-import { CardsIllustration } from './CardsIllustration';
-import { CardsSoloPrompt } from './CardsSoloPrompt';
-import { CollectionTile } from './CollectionTile';
-import { SealedCards } from './SealedCards';
+import { CardsIllustration } from '../components/CardsIllustration';
+import { CardsSoloPrompt } from '../components/CardsSoloPrompt';
+import { CollectionTile } from '../components/CollectionTile';
+import { SealedCards } from '../components/SealedCards';
 
-function SealedSection({ cards, partnerName }) {
+function SealedSection({ cards }) {
   const { t } = useTranslation('surpriseCards');
+  const partnerName = usePartnerName();
   const navigation = useNavigation();
   const writeAction = {
     label: t('write'),
@@ -47,7 +45,7 @@ function SealedSection({ cards, partnerName }) {
   );
 }
 
-function CardList({ partnerName }) {
+function CardList() {
   const { t } = useTranslation('surpriseCards');
   const sealedQuery = useCards('sealed');
   const revealedQuery = useCards('revealed');
@@ -67,12 +65,8 @@ function CardList({ partnerName }) {
   const header = (
     <>
       <OfflineNotice message={t('offline')} />
-      <SealedSection cards={sealedQuery.data} partnerName={partnerName} />
-      {revealedCards.length > 0 && (
-        <AppText role="heading" variant="title" style={styles.collectionHeading}>
-          {t('collection')}
-        </AppText>
-      )}
+      <SealedSection cards={sealedQuery.data} />
+      {revealedCards.length > 0 && <SectionHeading>{t('collection')}</SectionHeading>}
     </>
   );
   return (
@@ -90,14 +84,10 @@ function CardList({ partnerName }) {
 
 export function SurpriseCardsTab() {
   const { partner } = useCurrentUser();
-  if (partner) return <CardList partnerName={formatShortName(partner.displayName)} />;
+  if (partner) return <CardList />;
   return (
     <ScrollContent>
       <CardsSoloPrompt />
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  collectionHeading: { marginTop: spacing.md },
-});

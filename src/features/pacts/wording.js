@@ -22,7 +22,7 @@ export function findWeekdayPreset(weekdays) {
   );
 }
 
-export function formatWeekdays(weekdays) {
+function formatWeekdays(weekdays) {
   const presetKey = findWeekdayPreset(weekdays);
   if (presetKey) return translate(`pacts:weekdayPresets.${presetKey}`);
   if (weekdays.length > 1) return weekdays.map((day) => formatWeekday(day, 'short')).join(', ');

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, OfflineNotice, RecordList, ScrollContent } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
+import {
+  AppText,
+  OfflineNotice,
+  RecordList,
+  ScrollContent,
+  SectionHeading,
+} from '../../../components';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useQuestions } from '../api';
 import { useUnreadLateAnswers } from '../useUnreadLateAnswers';
-import { PastQuestionCard } from './PastQuestionCard';
-import { QuestionsSoloPrompt } from './QuestionsSoloPrompt';
-import { TodayQuestionCard } from './TodayQuestionCard';
+import { PastQuestionCard } from '../components/PastQuestionCard';
+import { QuestionsSoloPrompt } from '../components/QuestionsSoloPrompt';
+import { TodayQuestionCard } from '../components/TodayQuestionCard';
 
-function QuestionList({ partnerName }) {
+function QuestionList() {
   const { t } = useTranslation('questions');
   const query = useQuestions();
   const [todayQuestion, ...earlierQuestions] = query.data ?? [];
@@ -21,26 +26,20 @@ function QuestionList({ partnerName }) {
     <>
       <OfflineNotice message={t('offline')} />
       {lateQuestions.map((question) => (
-        <PastQuestionCard key={question.id} question={question} partnerName={partnerName} />
+        <PastQuestionCard key={question.id} question={question} />
       ))}
-      <TodayQuestionCard question={todayQuestion} partnerName={partnerName} />
-      {pastQuestions.length > 0 && (
-        <AppText role="heading" variant="title" style={styles.section}>
-          {t('earlier')}
-        </AppText>
-      )}
+      <TodayQuestionCard question={todayQuestion} />
+      {pastQuestions.length > 0 && <SectionHeading>{t('earlier')}</SectionHeading>}
     </>
   );
   return (
     <RecordList
       query={query}
       records={pastQuestions}
-      renderRecord={(question) => (
-        <PastQuestionCard question={question} partnerName={partnerName} />
-      )}
+      renderRecord={(question) => <PastQuestionCard question={question} />}
       header={header}
       emptyView={
-        <AppText variant="detail" color="secondaryText" align="center" style={styles.section}>
+        <AppText variant="detail" color="secondaryText" align="center" style={styles.hint}>
           {t('firstDay')}
         </AppText>
       }
@@ -50,7 +49,7 @@ function QuestionList({ partnerName }) {
 
 export function QuestionsTab() {
   const { partner } = useCurrentUser();
-  if (partner) return <QuestionList partnerName={formatShortName(partner.displayName)} />;
+  if (partner) return <QuestionList />;
   return (
     <ScrollContent>
       <QuestionsSoloPrompt />
@@ -59,5 +58,5 @@ export function QuestionsTab() {
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: spacing.md },
+  hint: { marginTop: spacing.md },
 });

@@ -1,4 +1,5 @@
-import { findButton, findField, generateEmail, PASSWORD } from './support/index.mjs';
+import { generateEmail, PASSWORD } from './api.mjs';
+import { findButton, findField } from './page.mjs';
 
 export async function signUpByEmail(page) {
   await findButton(page, 'Continue with email').click();

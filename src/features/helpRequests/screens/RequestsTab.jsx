@@ -2,32 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
-  AppText,
   Button,
   ButtonRow,
   OfflineNotice,
   RecordList,
   ScrollContent,
+  SectionHeading,
   SoloPrompt,
   StateMessage,
 } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
-import { spacing } from '../../../theme';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { useMarkSeen } from '../../unreadItems';
 import { useRequests } from '../api';
 import { buildInboxRows } from '../requestState';
 import { getModeKey } from '../wording';
-import { ActiveRequestCard } from './ActiveRequestCard';
-import { PastRequestCard } from './PastRequestCard';
-import { SharedBasketIllustration } from './SharedBasketIllustration';
+import { ActiveRequestCard } from '../components/ActiveRequestCard';
+import { PastRequestCard } from '../components/PastRequestCard';
+import { SharedBasketIllustration } from '../components/SharedBasketIllustration';
 
 const UNREAD_KINDS = ['help_request', 'help_request_update'];
 
-function RequestInbox({ partnerName }) {
+function RequestInbox() {
   const { t } = useTranslation('helpRequests');
+  const partnerName = usePartnerName();
   const navigation = useNavigation();
   const { query, requests } = useRequests();
   useMarkSeen({ kinds: query.isSuccess ? UNREAD_KINDS : [] });
@@ -43,11 +41,7 @@ function RequestInbox({ partnerName }) {
   function renderRow({ id, type, request }) {
     if (type === 'active') return <ActiveRequestCard request={request} />;
     if (type === 'past') return <PastRequestCard request={request} />;
-    return (
-      <AppText role="heading" variant="title" numberOfLines={1} style={styles.heading}>
-        {t(`sections.${id}`, { name: partnerName })}
-      </AppText>
-    );
+    return <SectionHeading>{t(`sections.${id}`, { name: partnerName })}</SectionHeading>;
   }
 
   return (
@@ -84,14 +78,10 @@ function RequestInbox({ partnerName }) {
 export function RequestsTab() {
   const { t } = useTranslation('helpRequests');
   const { partner } = useCurrentUser();
-  if (partner) return <RequestInbox partnerName={formatShortName(partner.displayName)} />;
+  if (partner) return <RequestInbox />;
   return (
     <ScrollContent>
       <SoloPrompt illustration={<SharedBasketIllustration />} message={t('solo')} />
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: spacing.xs },
-});
