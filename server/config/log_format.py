@@ -1,8 +1,12 @@
 """Logging that holds no user text, token or invite code."""
 
 import logging
+import re
 import traceback
 from typing import Any
+
+# Django logs the path of every 5xx response.
+INVITE_PATH_PATTERN = re.compile(r"(/join/|/couples/invites/).+")
 
 
 class RedactingFormatter(logging.Formatter):
@@ -12,7 +16,7 @@ class RedactingFormatter(logging.Formatter):
         # Celery also interpolates a failed task's exception into the line itself.
         if isinstance(record.args, dict) and "exc" in record.args:
             record.args = {**record.args, "exc": "[redacted]"}
-        return super().format(record)
+        return INVITE_PATH_PATTERN.sub(r"\1[redacted]", super().format(record))
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         _, exception, stack = exc_info

@@ -1,11 +1,10 @@
 from typing import cast
 
 from rest_framework.authentication import TokenAuthentication
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from evenkeel.accounts.models import Session, User
-from evenkeel.accounts.sessions import find_session
+from evenkeel.accounts.sessions import SessionEndedError, find_session
 
 
 class BearerAuthentication(TokenAuthentication):
@@ -16,7 +15,7 @@ class BearerAuthentication(TokenAuthentication):
     def authenticate_credentials(self, key: str) -> tuple[User, Session]:
         session = find_session(token=key)
         if session is None:
-            raise AuthenticationFailed("The session has ended.", "session_ended")
+            raise SessionEndedError
         return session.user, session
 
 

@@ -72,7 +72,7 @@ def parse_token(message_text: str | None) -> str:
     """Return the token of `{"token": "..."}`, or "" for any other message."""
     try:
         return str(json.loads(message_text or "")["token"])
-    except (ValueError, TypeError, KeyError):
+    except (ValueError, TypeError, KeyError, RecursionError):
         return ""
 
 

@@ -14,6 +14,7 @@ from django.core.signing import BadSignature, TimestampSigner
 from django.utils.module_loading import import_string
 
 from evenkeel.accounts.models import IdentityProvider, UsedNonce
+from evenkeel.core.database import release_database_connection
 from evenkeel.core.errors import DomainError
 
 NONCE_LIFETIME = timedelta(minutes=10)
@@ -58,6 +59,7 @@ def redeem_id_token(*, provider: str, id_token: str) -> VerifiedIdentity:
 def _decode_token(provider: str, id_token: str) -> dict[str, Any]:
     configuration = settings.IDENTITY_PROVIDERS[provider]
     key_client = _get_key_client(settings.IDENTITY_KEY_CLIENT, configuration["jwks_url"])
+    release_database_connection()  # The client may fetch the keys over the network.
     signing_key = key_client.get_signing_key_from_jwt(id_token)
     audiences = list(configuration["client_ids"].values())
     if provider == IdentityProvider.GOOGLE:

@@ -1,6 +1,7 @@
 """Changing a password, and resetting it with an emailed code.
 
 Codes and attempts are counted in the database, so both limits hold while Redis is unreachable.
+Each transaction starts by locking the user's row, and the slow hashing precedes it.
 """
 
 import secrets
@@ -13,7 +14,7 @@ from django.template.loader import render_to_string
 from django.utils.timezone import now
 
 from evenkeel.accounts.models import PasswordResetCode, Session, User
-from evenkeel.accounts.sessions import end_other_sessions, end_sessions
+from evenkeel.accounts.sessions import SessionEndedError, end_other_sessions, end_sessions
 from evenkeel.core.encryption import compute_digest
 from evenkeel.core.errors import DomainError
 
@@ -24,11 +25,22 @@ MAX_CODES_PER_WINDOW = 5
 CODE_COUNT_WINDOW = timedelta(days=1)
 
 
-@transaction.atomic
+class InvalidResetCodeError(DomainError):
+    def __init__(self) -> None:
+        super().__init__("invalid_reset_code", "The code is wrong, used or expired.", status=400)
+
+
 def change_password(*, session: Session, new_password: str) -> None:
     """Set the password of the session's user, and sign their other devices out."""
-    _store_password(session.user, new_password)
-    end_other_sessions(session=session)
+    user = session.user
+    user.set_password(new_password)
+    with transaction.atomic():
+        user.save(update_fields=["password"])
+        # A concurrent reset may have ended `session`, and its password must stay.
+        if not user.sessions.filter(id=session.id).exists():
+            raise SessionEndedError
+        user.reset_codes.all().delete()
+        end_other_sessions(session=session)
 
 
 def send_reset_code(*, email: str) -> None:
@@ -46,15 +58,19 @@ def send_reset_code(*, email: str) -> None:
 def reset_password(*, email: str, code: str, new_password: str) -> User:
     """Set the password if `code` is the account's newest, and end all of its sessions."""
     reset_code = _count_attempt(email)
-    if reset_code and secrets.compare_digest(reset_code.code_digest, _digest_code(email, code)):
-        with transaction.atomic():
-            # Only one of two concurrent requests deletes the row.
-            deleted_count, _ = reset_code.delete()
-            if deleted_count:
-                _store_password(reset_code.user, new_password)
-                end_sessions(sessions=reset_code.user.sessions.all())
-                return reset_code.user
-    raise DomainError("invalid_reset_code", "The code is wrong, used or expired.", status=400)
+    code_digest = _digest_code(email, code)
+    if reset_code is None or not secrets.compare_digest(reset_code.code_digest, code_digest):
+        raise InvalidResetCodeError
+    user = reset_code.user
+    user.set_password(new_password)
+    with transaction.atomic():
+        user.save(update_fields=["password"])
+        # A concurrent request may have used the code.
+        if not user.reset_codes.filter(id=reset_code.id).exists():
+            raise InvalidResetCodeError
+        user.reset_codes.all().delete()
+        end_sessions(sessions=user.sessions.all())
+    return user
 
 
 @transaction.atomic
@@ -81,12 +97,6 @@ def _count_attempt(email: str) -> PasswordResetCode | None:
         id=reset_code.id, attempt_count__lt=MAX_ATTEMPTS_PER_CODE
     ).update(attempt_count=F("attempt_count") + 1)
     return reset_code if updated_count else None
-
-
-def _store_password(user: User, password: str) -> None:
-    user.set_password(password)
-    user.save(update_fields=["password"])
-    user.reset_codes.all().delete()
 
 
 def _digest_code(email: str, code: str) -> str:

@@ -1,3 +1,4 @@
+import unicodedata
 from typing import Any
 
 from django.contrib.auth.password_validation import validate_password
@@ -24,6 +25,10 @@ class AccountEmailField(serializers.EmailField):
 class PasswordField(serializers.CharField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        # Keyboards encode an accented letter as either one or two code points.
+        return unicodedata.normalize("NFC", super().to_internal_value(data))
 
 
 class NewPasswordField(PasswordField):

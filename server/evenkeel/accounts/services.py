@@ -5,6 +5,7 @@ from django.contrib.auth import authenticate
 from django.contrib.auth.hashers import make_password
 
 from evenkeel.accounts.models import User
+from evenkeel.accounts.sessions import InvalidCredentialsError
 from evenkeel.core.errors import DomainError
 from evenkeel.core.events import publish_event
 
@@ -22,8 +23,7 @@ def create_user(*, email: str, password: str | None, timezone: str = "UTC") -> U
 def authenticate_user(*, email: str, password: str) -> User:
     user = authenticate(email=email, password=password)
     if user is None:
-        # 401 is reserved for an ended session, on which the app signs out.
-        raise DomainError("invalid_credentials", "The email or password is wrong.", status=400)
+        raise InvalidCredentialsError
     return user
 
 

@@ -4,12 +4,31 @@ import hashlib
 import secrets
 from collections.abc import Iterable
 
+from django.db import transaction
+from rest_framework.exceptions import APIException, AuthenticationFailed
+
 from evenkeel.accounts.models import Session, User
 from evenkeel.core.events import send_to_sockets
 
 
+class SessionEndedError(AuthenticationFailed):
+    default_code = "session_ended"
+    default_detail = "The session has ended."
+
+
+class InvalidCredentialsError(APIException):
+    status_code = 400  # 401 is reserved for an ended session, on which the app signs out.
+    default_code = "invalid_credentials"
+    default_detail = "The email or password is wrong."
+
+
+@transaction.atomic
 def start_session(*, user: User) -> str:
     """Return the bearer token of a new session."""
+    # A password change or an account deletion since `user` was read has revoked the credentials.
+    unchanged_users = User.objects.filter(id=user.id, password=user.password)
+    if not unchanged_users.select_for_update(no_key=True).exists():
+        raise InvalidCredentialsError
     token = secrets.token_urlsafe(32)
     Session.objects.create(user=user, token_digest=_digest_token(token))
     return token

@@ -1,6 +1,8 @@
 import pytest
 
 from evenkeel.accounts.models import Session
+from evenkeel.accounts.services import authenticate_user
+from evenkeel.accounts.sessions import InvalidCredentialsError, start_session
 from testing.api import ApiClient, get_error, get_invalid_fields
 from testing.factories import PASSWORD
 
@@ -83,3 +85,16 @@ def test_logout_ends_only_that_devices_session(solo, solo_client):
 
 def test_token_is_not_stored(solo_client):
     assert solo_client.token not in str(Session.objects.values().get())
+
+
+def test_password_matches_in_either_unicode_form(anonymous_client):
+    sign_up(anonymous_client, password="caf\u00e9 by the harbor")
+    response = log_in(anonymous_client, "new@example.com", "cafe\u0301 by the harbor")
+    assert response.status_code == 200
+
+
+def test_login_that_overlaps_a_password_change_gets_no_session(solo, solo_client):
+    authenticated_user = authenticate_user(email=solo.email, password=PASSWORD)
+    solo_client.post("/me/password", {"password": PASSWORD, "newPassword": "a quieter harbor"})
+    with pytest.raises(InvalidCredentialsError):
+        start_session(user=authenticated_user)

@@ -40,7 +40,11 @@ async def test_stranger_receives_nothing(owner_client, stranger_client):
         assert await socket.receive_nothing()
 
 
-@pytest.mark.parametrize("message", ['{"token": "wrong"}', '{"token": "\\ud800"}', "[]", "hello"])
+@pytest.mark.parametrize(
+    "message",
+    ['{"token": "wrong"}', '{"token": "\\ud800"}', "[]", "hello", "[" * 100_000],
+    ids=["wrong token", "lone surrogate", "array", "not JSON", "deep nesting"],
+)
 async def test_bad_first_message_closes_the_socket(message):
     async with open_socket() as socket:
         await socket.send_to(message)

@@ -6,6 +6,8 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from evenkeel.accounts.models import PasswordResetCode
+from evenkeel.accounts.passwords import change_password
+from evenkeel.accounts.sessions import SessionEndedError, find_session
 from evenkeel.accounts.tasks import delete_expired_secrets
 from evenkeel.core.rate_limits import RateLimit
 from testing.api import ApiClient, get_error, get_invalid_fields
@@ -147,3 +149,12 @@ def test_day_old_codes_are_deleted(request_code, time_machine):
     time_machine.move_to(timedelta(hours=25))
     delete_expired_secrets()
     assert not PasswordResetCode.objects.exists()
+
+
+def test_overlapping_password_change_does_not_overwrite_a_reset(solo, solo_client, request_code):
+    session = find_session(token=solo_client.token)
+    reset_password(solo, request_code())
+    with pytest.raises(SessionEndedError):
+        change_password(session=session, new_password="another password")
+    solo.refresh_from_db()
+    assert solo.check_password(NEW_PASSWORD)

@@ -1,7 +1,9 @@
 import pytest
 
+from dev.identity_issuer import LocalKeyClient
 from evenkeel.accounts.tests.identities import build_provider_proof, make_provider_user
 from testing.api import ApiClient, get_error, get_invalid_fields
+from testing.concurrency import spy_on_connections
 from testing.factories import PASSWORD
 
 NEW_PASSWORD = "a quieter harbor"
@@ -55,3 +57,10 @@ def test_another_subjects_token_is_refused(provider_client):
 def test_only_the_users_own_providers_are_offered(provider_client):
     clients = provider_client.get("/me/providers").json()["results"]
     assert [client["provider"] for client in clients] == ["google"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_signing_key_lookup_holds_no_database_connection(provider_client, monkeypatch):
+    held_connections = spy_on_connections(monkeypatch, LocalKeyClient, "get_signing_key_from_jwt")
+    change_password(provider_client, **build_provider_proof())
+    assert held_connections == [None]
