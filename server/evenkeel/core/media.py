@@ -12,6 +12,7 @@ from django.http import HttpResponse
 from django.utils.deconstruct import deconstructible
 from rest_framework.exceptions import NotFound
 
+from evenkeel.core.database import release_database_connection
 from evenkeel.core.encryption import decrypt_bytes, encrypt_bytes
 
 
@@ -50,6 +51,7 @@ def build_media_response(file: FieldFile, *, content_type: str) -> HttpResponse:
     """Return the decrypted `file`, or 404 for an empty field. The caller authorizes the viewer."""
     if not file:
         raise NotFound
+    release_database_connection()  # A slow download must not occupy the pool.
     with file.open("rb") as content:
         headers = {"Cache-Control": "private, no-store"}
         return HttpResponse(content.read(), content_type=content_type, headers=headers)

@@ -25,7 +25,8 @@ def find_repeated_create(
     model: type[Record], *, user: AbstractBaseUser, record_id: UUID
 ) -> Record | None:
     """Return the record that an earlier create stored, or None if the caller may insert it."""
-    record = _lock_record_id(model, record_id)
+    _lock_record_id(record_id)
+    record = model._default_manager.filter(id=record_id).first()
     if record and record.user_id != user.pk:
         raise DomainError("id_conflict", "Another user's record has this id.")
     if not record and Tombstone.objects.filter(user_id=user.pk, record_id=record_id).exists():
@@ -60,7 +61,9 @@ def delete_own_record(
     model: type[Record], *, user: AbstractBaseUser, record_id: UUID
 ) -> Record | None:
     """Delete and return the record, or return None if it is gone or has not arrived yet."""
-    record = _lock_record_id(model, record_id)
+    _lock_record_id(record_id)
+    # The row lock waits for a concurrent edit, or for a record that will refer to this one.
+    record = model._default_manager.select_for_update().filter(id=record_id).first()
     if record and record.user_id != user.pk:
         raise NotFound
     tombstone = Tombstone(user_id=user.pk, record_id=record_id)
@@ -71,8 +74,7 @@ def delete_own_record(
     return record
 
 
-def _lock_record_id(model: type[Record], record_id: UUID) -> Record | None:
-    """Return the record, after taking an advisory lock, which needs no existing row."""
+def _lock_record_id(record_id: UUID) -> None:
+    """Take an advisory lock, which needs no existing row."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(uuid_hash_extended(%s, 0))", [record_id])
-    return model._default_manager.filter(id=record_id).first()

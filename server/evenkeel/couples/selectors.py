@@ -47,3 +47,9 @@ def lock_active_couple(*, user: User, couple_id: UUID) -> Couple:
     if couple is None or couple.id != couple_id or not locked_rows.exists():
         raise CoupleEndedError
     return couple
+
+
+def lock_couple_if_paired(*, user: User) -> None:
+    """`lock_active_couple` for a request that names a record and no couple."""
+    if user.active_couple:
+        lock_active_couple(user=user, couple_id=user.active_couple.id)

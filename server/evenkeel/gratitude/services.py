@@ -6,7 +6,6 @@ from django.utils import timezone
 
 from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
-from evenkeel.core.events import publish_event
 from evenkeel.core.records import (
     apply_edit,
     delete_own_record,
@@ -14,6 +13,7 @@ from evenkeel.core.records import (
     lock_own_record,
 )
 from evenkeel.core.weeks import get_local_date
+from evenkeel.couples.events import publish_record_change
 from evenkeel.couples.selectors import list_couple_records, lock_active_couple
 from evenkeel.gratitude.models import Gratitude
 from evenkeel.unread_items.kinds import UnreadKind
@@ -49,13 +49,12 @@ def create_gratitude(
     if existing_note := Gratitude.objects.filter(couple=couple, date=date, user=user).first():
         if existing_note.id != replaces_id and existing_note.text != text:
             raise GratitudeConflictError
-        remove_unread_items(item_id=existing_note.id)
-        existing_note.delete()
+        delete_gratitude(user=user, gratitude_id=existing_note.id)
 
     note = Gratitude.objects.create(
         id=id, couple=couple, user=user, date=date, text=text, created_at=created_at
     )
-    publish_event(resource="gratitude", record_id=id, user_ids=couple.member_ids)
+    publish_record_change(resource="gratitude", record=note)
     notify_partner(sender=user, kind=UnreadKind.GRATITUDE, item_id=id)
     return note
 
@@ -80,7 +79,7 @@ def update_gratitude(
         raise GratitudeConflictError
     apply_edit(note, changes={"text": text}, edited_at=edited_at)
     note.save()
-    publish_event(resource="gratitude", record_id=note.id, user_ids=note.couple.member_ids)
+    publish_record_change(resource="gratitude", record=note)
     return note
 
 
@@ -88,4 +87,4 @@ def update_gratitude(
 def delete_gratitude(*, user: User, gratitude_id: UUID) -> None:
     if note := delete_own_record(Gratitude, user=user, record_id=gratitude_id):
         remove_unread_items(item_id=note.id)
-        publish_event(resource="gratitude", record_id=note.id, user_ids=note.couple.member_ids)
+        publish_record_change(resource="gratitude", record=note)

@@ -1,3 +1,5 @@
+"""Creates and deletes change draw indexes, so both lock the couple before anything else."""
+
 from collections.abc import Mapping
 from datetime import datetime
 from typing import Any
@@ -8,7 +10,6 @@ from django.db import transaction
 from django.utils import timezone
 
 from evenkeel.accounts.models import User
-from evenkeel.core.events import publish_event
 from evenkeel.core.media import delete_files_on_commit
 from evenkeel.core.records import (
     apply_edit,
@@ -16,7 +17,12 @@ from evenkeel.core.records import (
     find_repeated_create,
     lock_own_record,
 )
-from evenkeel.couples.selectors import list_couple_records, lock_active_couple
+from evenkeel.couples.events import publish_record_change
+from evenkeel.couples.selectors import (
+    list_couple_records,
+    lock_active_couple,
+    lock_couple_if_paired,
+)
 from evenkeel.moments.models import Moment
 from evenkeel.moments.photos import EncodedPhoto
 from evenkeel.moments.selectors import count_moments
@@ -34,7 +40,7 @@ def create_moment(
     photo: EncodedPhoto | None = None,
     created_at: datetime | None = None,
 ) -> Moment:
-    _lock_draw_indexes(user)
+    lock_couple_if_paired(user=user)
     if existing_moment := find_repeated_create(Moment, user=user, record_id=id):
         return existing_moment
     moment = Moment.objects.create(
@@ -46,7 +52,7 @@ def create_moment(
         draw_index=count_moments(viewer=user),
         **build_photo_fields(photo),
     )
-    _publish_change(moment)
+    publish_record_change(resource="moments", record=moment)
     notify_partner(sender=user, kind=UnreadKind.MOMENT, item_id=id)
     return moment
 
@@ -64,18 +70,18 @@ def update_moment(
     if "photo" in apply_edit(moment, changes=changes, edited_at=edited_at):
         delete_files_on_commit(*previous_files)
     moment.save()
-    _publish_change(moment)
+    publish_record_change(resource="moments", record=moment)
     return moment
 
 
 @transaction.atomic
 def delete_moment(*, user: User, moment_id: UUID) -> None:
-    _lock_draw_indexes(user)
+    lock_couple_if_paired(user=user)
     if moment := delete_own_record(Moment, user=user, record_id=moment_id):
         _reassign_draw_index(moment)
         delete_files_on_commit(moment.photo, moment.thumbnail)
         remove_unread_items(item_id=moment.id)
-        _publish_change(moment)
+        publish_record_change(resource="moments", record=moment)
 
 
 def build_photo_fields(photo: EncodedPhoto | None) -> dict[str, Any]:
@@ -88,12 +94,6 @@ def build_photo_fields(photo: EncodedPhoto | None) -> dict[str, Any]:
     }
 
 
-def _lock_draw_indexes(user: User) -> None:
-    """Serialize the couple's creates and deletes. Both take this lock first, to avoid deadlock."""
-    if user.active_couple:
-        lock_active_couple(user=user, couple_id=user.active_couple.id)
-
-
 def _reassign_draw_index(deleted_moment: Moment) -> None:
     """Move the moment with the highest `draw_index` into the gap that `deleted_moment` left."""
     later_moments = Moment.objects.filter(
@@ -101,7 +101,3 @@ def _reassign_draw_index(deleted_moment: Moment) -> None:
     )
     last_id = later_moments.order_by("-draw_index").values("id")[:1]
     Moment.objects.filter(id__in=last_id).update(draw_index=deleted_moment.draw_index)
-
-
-def _publish_change(moment: Moment) -> None:
-    publish_event(resource="moments", record_id=moment.id, user_ids=moment.couple.member_ids)

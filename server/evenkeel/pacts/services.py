@@ -11,7 +11,7 @@ from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
 from evenkeel.core.records import find_repeated_create
 from evenkeel.couples.models import Couple
-from evenkeel.couples.selectors import lock_active_couple
+from evenkeel.couples.selectors import lock_active_couple, lock_couple_if_paired
 from evenkeel.pacts.announcements import save_and_announce
 from evenkeel.pacts.models import Pact, PactChange, PactStatus
 from evenkeel.pacts.schedule import get_today
@@ -107,11 +107,11 @@ def resume_pact(*, user: User, pact_id: UUID) -> Pact:
 
 @transaction.atomic
 def delete_pact(*, user: User, pact_id: UUID) -> None:
-    if get_pact(viewer=user, pact_id=pact_id).status == PactStatus.ENDED:
-        return
-    pact = lock_pact(user=user, pact_id=pact_id)
-    _start_revision(pact, PactStatus.ENDED)
-    save_and_announce(pact, user=user, change=PactChange.DELETED)
+    lock_couple_if_paired(user=user)
+    pact = get_pact(viewer=user, pact_id=pact_id)
+    if pact.status != PactStatus.ENDED:
+        _start_revision(pact, PactStatus.ENDED)
+        save_and_announce(pact, user=user, change=PactChange.DELETED)
 
 
 def end_couple_pacts(*, couple: Couple) -> None:
@@ -120,8 +120,7 @@ def end_couple_pacts(*, couple: Couple) -> None:
 
 def lock_pact(*, user: User, pact_id: UUID) -> Pact:
     """Return a pact that `user` may change, with its couple locked. An ended pact is a 404."""
-    if user.active_couple:
-        lock_active_couple(user=user, couple_id=user.active_couple.id)
+    lock_couple_if_paired(user=user)
     pact = get_pact(viewer=user, pact_id=pact_id)
     if pact.status == PactStatus.ENDED:
         raise NotFound

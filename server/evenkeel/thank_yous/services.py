@@ -6,9 +6,9 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from evenkeel.accounts.models import User
-from evenkeel.core.events import publish_event
 from evenkeel.core.models import Tombstone
 from evenkeel.core.records import delete_own_record, find_repeated_create
+from evenkeel.couples.events import publish_record_change
 from evenkeel.couples.selectors import lock_active_couple
 from evenkeel.entries.models import Entry
 from evenkeel.thank_yous.models import ThankYou
@@ -50,7 +50,7 @@ def create_thank_you(
         entry=None if earlier_thank_you else entry,
         created_at=created_at or timezone.now(),
     )
-    publish_event(resource="thank-yous", record_id=id, user_ids=couple.member_ids)
+    publish_record_change(resource="thank-yous", record=thank_you)
     notify_partner(sender=user, kind=UnreadKind.THANK_YOU, item_id=id)
     return thank_you
 
@@ -58,18 +58,15 @@ def create_thank_you(
 @transaction.atomic
 def delete_thank_you(*, user: User, thank_you_id: UUID) -> None:
     if thank_you := delete_own_record(ThankYou, user=user, record_id=thank_you_id):
-        member_ids = thank_you.couple.member_ids
-        publish_event(resource="thank-yous", record_id=thank_you_id, user_ids=member_ids)
+        publish_record_change(resource="thank-yous", record=thank_you)
         remove_unread_items(item_id=thank_you_id)
 
 
 def _lock_partner_entry(user: User, entry_id: UUID) -> Entry | None:
     """Return the partner's entry, or None if they deleted it. Any other `entry_id` is a 404."""
     entries = list_partner_entries(viewer=user).select_for_update(no_key=True)
-    entry = entries.filter(id=entry_id).first()
-    if (
-        not entry
-        and not Tombstone.objects.filter(user=user.partner_id, record_id=entry_id).exists()
-    ):
-        raise NotFound
-    return entry
+    if entry := entries.filter(id=entry_id).first():
+        return entry
+    if Tombstone.objects.filter(user=user.partner_id, record_id=entry_id).exists():
+        return None
+    raise NotFound

@@ -1,4 +1,5 @@
 from copy import deepcopy
+from uuid import uuid4
 
 import pytest
 
@@ -35,3 +36,15 @@ def test_stranger_cannot_end_a_couple(couple, stranger):
 def test_reference_to_a_couple_does_not_make_a_third_member(couple, solo):
     couple.current_members.add(solo)
     assert solo.active_couple is None
+
+
+@pytest.mark.parametrize("path", ["/gratitude", "/moments", "/surprise-cards", "/thank-yous"])
+def test_former_partner_gets_no_event_for_a_delete(
+    couple, owner_client, partner, partner_client, events, path
+):
+    body = {"id": uuid4(), "coupleId": couple.id, "text": "Soup", "content": "Soup"}
+    record = owner_client.post(path, body).json()
+    partner_client.post("/couples/leave", {"coupleId": couple.id})
+    events.clear()
+    owner_client.delete(f"{path}/{record['id']}")
+    assert events[partner.id] == []

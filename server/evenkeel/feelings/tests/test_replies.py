@@ -9,7 +9,7 @@ from evenkeel.feelings.tests.helpers import (
     send_reply,
 )
 from testing.api import get_invalid_fields
-from testing.concurrency import run_concurrently
+from testing.concurrency import run_concurrently, run_overlapping
 
 
 @pytest.fixture
@@ -42,6 +42,15 @@ def test_concurrent_replies_store_one(feeling, partner):
 
     run_concurrently(*[send_same_reply] * 3)
     assert FeelingReply.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_feeling_can_be_deleted_during_a_reply(feeling, owner_client, partner):
+    response = run_overlapping(
+        lambda: reply_to_feeling(user=partner, feeling_id=feeling["id"], text="I hear you"),
+        lambda: owner_client.delete(f"/feelings/{feeling['id']}"),
+    )
+    assert (response.status_code, FeelingReply.objects.count()) == (204, 0)
 
 
 def test_only_the_partner_can_reply(feeling, owner_client, stranger_client, solo_client):

@@ -145,6 +145,10 @@ class TestTwoDevices:
 
         assert list_texts(owner_client) == ["Soup"]
 
+    def test_retried_create_does_not_restore_a_replaced_note(self, note, owner_client):
+        post_note(owner_client, text="Soup", replacesId=note["id"])
+        assert get_error(post_note(owner_client, id=note["id"])) == (410, "record_deleted")
+
     def test_replacement_leaves_one_unread_item(self, note, owner_client, partner_client):
         replacement = post_note(owner_client, text="Soup", replacesId=note["id"]).json()
 

@@ -1,10 +1,15 @@
 from uuid import uuid4
 
 import pytest
+from django.core.files.storage import default_storage
 
+from evenkeel.core.media import EncryptedStorage
 from evenkeel.couples.services import end_couple
-from evenkeel.moments.tests.helpers import patch_moment, post_moment
+from evenkeel.moments.photos import encode_photo
+from evenkeel.moments.services import update_moment
+from evenkeel.moments.tests.helpers import build_image, patch_moment, post_moment
 from testing.api import get_error, get_invalid_fields
+from testing.concurrency import run_overlapping, spy_on_connections
 
 
 def list_texts(client):
@@ -94,3 +99,25 @@ def test_partner_cannot_delete(owner_client, partner_client):
     moment = post_moment(owner_client).json()
 
     assert partner_client.delete(f"/moments/{moment['id']}").status_code == 404
+
+
+@pytest.mark.django_db(transaction=True)
+def test_delete_during_a_photo_upload_leaves_no_file(owner, owner_client):
+    moment_id = post_moment(owner_client).json()["id"]
+    file_names = []
+
+    def upload_photo():
+        changes = {"photo": encode_photo(build_image())}
+        moment = update_moment(user=owner, moment_id=moment_id, changes=changes, edited_at=None)
+        file_names.extend([moment.photo.name, moment.thumbnail.name])
+
+    run_overlapping(upload_photo, lambda: owner_client.delete(f"/moments/{moment_id}"))
+    assert [default_storage.exists(name) for name in file_names] == [False, False]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_photo_download_holds_no_database_connection(owner_client, monkeypatch):
+    moment = post_moment(owner_client, photo=build_image()).json()
+    held_connections = spy_on_connections(monkeypatch, EncryptedStorage, "open")
+    owner_client.get(moment["photoPath"])
+    assert held_connections == [None]

@@ -1,8 +1,9 @@
 import pytest
 
+from evenkeel.pacts.services import delete_pact
 from evenkeel.pacts.tests.helpers import get_pact, list_pacts, list_unread_kinds
 from testing.api import get_error
-from testing.concurrency import run_concurrently
+from testing.concurrency import run_concurrently, run_overlapping
 from testing.pacts import edit_pact, post_pact_action
 
 
@@ -169,3 +170,12 @@ def test_repeated_delete_succeeds(pact, owner_client):
     owner_client.delete(f"/pacts/{pact['id']}")
 
     assert owner_client.delete(f"/pacts/{pact['id']}").status_code == 204
+
+
+@pytest.mark.django_db(transaction=True)
+def test_delete_during_the_partners_delete_succeeds(pact, owner, partner_client):
+    response = run_overlapping(
+        lambda: delete_pact(user=owner, pact_id=pact["id"]),
+        lambda: partner_client.delete(f"/pacts/{pact['id']}"),
+    )
+    assert response.status_code == 204

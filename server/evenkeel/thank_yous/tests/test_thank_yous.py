@@ -1,13 +1,14 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
 from evenkeel.couples.services import end_couple
+from evenkeel.entries.services import delete_entry
 from evenkeel.thank_yous.models import ThankYou
 from evenkeel.thank_yous.services import create_thank_you
 from evenkeel.unread_items.models import UnreadItem
 from testing.api import get_error, get_invalid_fields
-from testing.concurrency import run_concurrently
+from testing.concurrency import run_concurrently, run_overlapping
 from testing.entries import log_entry
 
 
@@ -92,6 +93,16 @@ def test_deleting_the_entry_keeps_the_thank_you(owner_client, partner_client, en
 def test_queued_thank_you_for_a_deleted_entry_is_stored(owner_client, partner_client, entry):
     partner_client.delete(f"/entries/{entry['id']}")
     assert send_thank_you(owner_client, entryId=entry["id"]).status_code == 201
+
+
+@pytest.mark.django_db(transaction=True)
+def test_entry_can_be_deleted_while_it_is_thanked(couple, owner, partner, entry):
+    entry_id = UUID(entry["id"])
+    run_overlapping(
+        lambda: create_thank_you(user=owner, id=uuid4(), couple_id=couple.id, entry_id=entry_id),
+        lambda: delete_entry(user=partner, entry_id=entry_id),
+    )
+    assert ThankYou.objects.get().entry is None
 
 
 def test_only_the_partners_entry_can_be_thanked(partner_client, stranger_client, entry):
