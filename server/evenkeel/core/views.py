@@ -2,10 +2,8 @@
 
 from typing import TYPE_CHECKING, Any, cast
 
-from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
 from djangorestframework_camel_case.util import underscoreize
-from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 from rest_framework.views import APIView
@@ -45,10 +43,7 @@ class ApiView(APIView):
 
     def paginate(self, serializer_class: SerializerClass, records: QuerySet[Any]) -> Response:
         paginator = self.pagination_class()
-        try:
-            page = paginator.paginate_queryset(records, self.request)
-        except ValidationError as error:  # The cursor's position does not fit the ordering field.
-            raise NotFound(paginator.invalid_cursor_message) from error
+        page = paginator.paginate_queryset(records, self.request)
         return paginator.get_paginated_response(self.serialize(serializer_class, page, many=True))
 
     def _validate_input(

@@ -1,4 +1,5 @@
 import asyncio
+from base64 import b64encode
 from unittest.mock import AsyncMock
 
 import pytest
@@ -33,6 +34,20 @@ def test_accept_header_is_ignored(owner_client):
 def test_bad_body_is_refused(owner_client, body, expected_code):
     response = owner_client.patch("/me", body, content_type="application/json")
     assert get_error(response) == (400, expected_code)
+
+
+@pytest.mark.parametrize(
+    ("path", "cursor"),
+    [
+        pytest.param("/feelings", b"p=soon", id="not a time"),
+        pytest.param("/feelings", b"p=2026-01-01T00:00:00-23:59", id="offset beyond any zone"),
+        pytest.param("/feelings", b"o=5&r=1", id="reversed"),
+        pytest.param("/stories", b"p=%00", id="NUL"),
+    ],
+)
+def test_bad_cursor_is_refused(owner_client, path, cursor):
+    response = owner_client.get(path, {"cursor": b64encode(cursor).decode()})
+    assert get_error(response) == (404, "not_found")
 
 
 async def wait_forever(*args):
