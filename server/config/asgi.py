@@ -1,6 +1,10 @@
 """The web process: `uvicorn config.asgi:application`."""
 
+import gc
+from importlib import import_module
+
 from channels.routing import ProtocolTypeRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 http_application = get_asgi_application()
@@ -10,7 +14,10 @@ from evenkeel.accounts.consumers import websocket_application  # noqa: E402
 from evenkeel.ai.engines import load_engines  # noqa: E402
 from evenkeel.date_ideas.recommendation import load_recommender  # noqa: E402
 
+import_module(settings.ROOT_URLCONF)  # Django would leave this to the first request.
 load_engines()
 load_recommender()
+# Each full garbage collection would otherwise pause every request to scan the engines' objects.
+gc.freeze()
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
