@@ -1,15 +1,28 @@
 """Fixtures for every app: `owner` and `partner` are a couple, `stranger` is in another one."""
 
 from collections import defaultdict
+from unittest.mock import patch
 from uuid import UUID
 
 import pytest
 from channels.layers import InMemoryChannelLayer
+from django.db import connection
 
 from evenkeel.core.rate_limits import get_limiter
 from evenkeel.push.gateway import get_push_gateway
 from testing.api import ApiClient
 from testing.factories import make_user, pair_users
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _empty_tables_by_deleting():
+    """Django truncates every table after a transactional test, which takes about a second."""
+
+    def build_delete_statements(style, table_names, **options):
+        return [f'DELETE FROM "{table_name}"' for table_name in table_names]
+
+    with patch.object(connection.ops, "sql_flush", build_delete_statements):
+        yield
 
 
 @pytest.fixture(autouse=True)

@@ -53,6 +53,7 @@ def validate_response(method, response):
         validate_json(response.json(), content["application/json"]["schema"])
 
 
+@cache
 def find_operation(method, route):
     paths = {erase_parameters(path): item for path, item in build_openapi()["paths"].items()}
     return paths[erase_parameters(f"/{route}")][method.lower()]

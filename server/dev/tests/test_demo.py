@@ -9,7 +9,8 @@ from testing.api import ApiClient
 
 @pytest.mark.parametrize("hour", [0, 23])
 @pytest.mark.parametrize("day", range(11, 18))
-def test_alex_carries_about_62_percent_on_any_weekday(db, time_machine, day, hour):
+def test_alex_carries_about_62_percent_on_any_weekday(db, time_machine, monkeypatch, day, hour):
+    monkeypatch.setattr("dev.demo.stories.STORY_COUNT", 0)  # Rendering their pictures is slow.
     time_machine.move_to(
         datetime(2027, 1, day, hour, 5, tzinfo=ZoneInfo(DEMO_TIMEZONE)).timestamp()
     )
