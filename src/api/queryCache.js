@@ -38,6 +38,12 @@ export function refreshAllResources(queryClient) {
   return refreshQueries(queryClient, { predicate: (query) => Boolean(query.meta?.resources) });
 }
 
+/** Refetches what went stale on a screen while it was hidden. */
+export function refetchStaleQueries(queryClient) {
+  const predicate = (query) => Boolean(query.meta?.resources) && query.isStaleByTime(STALE_TIME_MS);
+  return queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
+}
+
 /**
  * Returns a debounced `refreshResource`, so that a write's response and its event cause one
  * refetch. Responses in flight are discarded at once, because they may predate the write.

@@ -7,12 +7,13 @@ export function buildQueryKey(url, params = {}) {
   return [url, params];
 }
 
-function useSharedQueryOptions({ url, params, dependsOn = [] }) {
-  const { isFocused } = useScreen();
+function useSharedQueryOptions({ url, params, dependsOn = [], enabled = true }) {
+  const { getIsFocused } = useScreen();
   return {
     queryKey: buildQueryKey(url, params),
     meta: { resources: [url.split('/')[1], ...dependsOn] },
-    subscribed: isFocused,
+    // A hidden screen loads its data once, and refetches when it is shown.
+    enabled: ({ state }) => enabled && (getIsFocused() || state.data === undefined),
   };
 }
 
@@ -20,10 +21,10 @@ function useSharedQueryOptions({ url, params, dependsOn = [] }) {
  * Reads `url` and validates the response with `schema`. The query refetches when its own resource
  * (the first segment of `url`) or a resource in `dependsOn` changes. Other options go to useQuery.
  */
-export function useApiQuery({ url, params, schema, dependsOn, ...queryOptions }) {
+export function useApiQuery({ url, params, schema, dependsOn, enabled, ...queryOptions }) {
   const { sendRequest } = useApiClient();
   return useQuery({
-    ...useSharedQueryOptions({ url, params, dependsOn }),
+    ...useSharedQueryOptions({ url, params, dependsOn, enabled }),
     queryFn: ({ signal }) => sendRequest({ url, params, schema, signal }),
     ...queryOptions,
   });
@@ -34,10 +35,10 @@ function flattenPages({ pages }) {
 }
 
 /** Like `useApiQuery`, for a cursor-paginated list. `data` holds the records of every page read. */
-export function usePaginatedQuery({ url, params, schema, dependsOn, ...queryOptions }) {
+export function usePaginatedQuery({ url, params, schema, dependsOn, enabled, ...queryOptions }) {
   const { sendRequest } = useApiClient();
   return useInfiniteQuery({
-    ...useSharedQueryOptions({ url, params, dependsOn }),
+    ...useSharedQueryOptions({ url, params, dependsOn, enabled }),
     queryFn: ({ signal, pageParam }) =>
       sendRequest({ url, params: { ...params, cursor: pageParam }, schema, signal }),
     initialPageParam: null,

@@ -1,4 +1,4 @@
-import { Text } from 'react-native-paper';
+import { Text } from 'react-native';
 import { textVariants, useAppTheme } from '../theme';
 
 // Headings are already large, so they follow the system text size less than body text.

@@ -2,11 +2,18 @@ import { createContext, use } from 'react';
 
 export const ScreenContext = createContext({
   presentation: 'root',
-  isFocused: true,
   hasFloatingBar: false,
+  getIsFocused: () => true,
 });
 
-/** Returns `{ presentation, isFocused, hasFloatingBar }` for the enclosing route. */
+// Focus has its own context, so that switching tabs renders only the components that read it.
+export const ScreenFocusContext = createContext(true);
+
+/** Returns the constant `{ presentation, hasFloatingBar, getIsFocused }` of the enclosing route. */
 export function useScreen() {
   return use(ScreenContext);
+}
+
+export function useIsScreenFocused() {
+  return use(ScreenFocusContext);
 }

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useAppTheme } from '../theme';
 import { GlowBackground } from './GlowBackground';
-import { useScreen } from './ScreenContext';
+import { useIsScreenFocused, useScreen } from './ScreenContext';
 import { ScrollContent, ScrollInsetContext } from './ScrollContent';
 import { SnackbarContext } from './SnackbarContext';
 import { TopBar } from './TopBar';
@@ -11,7 +11,7 @@ import { useBottomInset } from './useBottomInset';
 
 function Footer({ paddingBottom, children }) {
   const { store } = use(SnackbarContext);
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   useEffect(() => {
     if (!isFocused) return undefined;

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +9,7 @@ import { motion, radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 import { FullScreenModal } from './FullScreenModal';
 import { IconButton } from './IconButton';
-import { useScreen } from './ScreenContext';
+import { useIsScreenFocused } from './ScreenContext';
 import { useBottomInset } from './useBottomInset';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
@@ -73,8 +73,11 @@ function SheetPanel({ isOpen, title, onClose, children }) {
  */
 export function Sheet(props) {
   const { t } = useTranslation();
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   const insets = useSafeAreaInsets();
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.isOpen && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
   return (
     <FullScreenModal
       visible={props.isOpen && isFocused}

@@ -9,11 +9,11 @@ import { useDeviceAdapters } from '../device';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useScreen } from './ScreenContext';
+import { useIsScreenFocused, useScreen } from './ScreenContext';
 
 function useBackKey(onBack) {
   const { system } = useDeviceAdapters();
-  const isActive = useScreen().isFocused && Boolean(onBack);
+  const isActive = useIsScreenFocused() && Boolean(onBack);
   const handleBackKey = useEffectEvent(() => onBack());
   useEffect(() => {
     if (isActive) return system.interceptBackKey(() => handleBackKey());

@@ -24,7 +24,7 @@ export { Notice, OfflineNotice } from './Notice';
 export { QueryStateView } from './QueryStateView';
 export { RecordList } from './RecordList';
 export { ScalePressable } from './ScalePressable';
-export { useScreen } from './ScreenContext';
+export { useIsScreenFocused } from './ScreenContext';
 export { ScreenLayout } from './ScreenLayout';
 export { HorizontalScroll, ScrollContent } from './ScrollContent';
 export { SectionHeading } from './SectionHeading';

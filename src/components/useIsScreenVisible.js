@@ -1,8 +1,8 @@
 import { useIsForeground } from '../offline/connectivity';
-import { useScreen } from './ScreenContext';
+import { useIsScreenFocused } from './ScreenContext';
 
 /** True while the screen is focused and the app is in the foreground. */
 export function useIsScreenVisible() {
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   return useIsForeground() && isFocused;
 }

@@ -28,7 +28,7 @@ export function AppNavigator({ routes }) {
           <FloatingBar
             isVisible={hasFloatingBar(route) && getDrawerStatusFromState(state) === 'closed'}
             selectedName={route.parentTab ?? route.name}
-            onNavigate={navigation.navigate}
+            navigation={navigation}
           />
         )}
       </View>

@@ -4,7 +4,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Scale from 'lucide-react-native/icons/scale';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -25,6 +25,9 @@ const ICONS_BY_NAME = {
   Connect: Heart,
   Plans: CalendarCheck,
 };
+
+const PRELOADED_TABS = ['Balance', 'Connect', 'Plans'];
+const PRELOAD_INTERVAL_MS = 1000;
 
 function BarItem({ name, isSelected, hasUnread, onPress }) {
   const { t } = useTranslation('navigation');
@@ -51,7 +54,24 @@ function BarItem({ name, isSelected, hasUnread, onPress }) {
   );
 }
 
-export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, onNavigate }) {
+/** Mounts the other tabs soon after launch, so that they open at once and also work offline. */
+function usePreloadedTabs(navigation) {
+  useEffect(() => {
+    const timers = PRELOADED_TABS.map((name, index) =>
+      setTimeout(
+        () => {
+          const { params } = navigation.getState().routes.find((route) => route.name === name);
+          navigation.preload(name, params);
+        },
+        (index + 1) * PRELOAD_INTERVAL_MS,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+}
+
+export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, navigation }) {
+  usePreloadedTabs(navigation);
   const { colors, shadows } = useAppTheme();
   const bottom = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -63,6 +83,12 @@ export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, 
     borderColor: colors.border,
     boxShadow: shadows.floating,
   };
+
+  function selectItem(name) {
+    if (name === 'Add') setIsAddSheetOpen(true);
+    // Balance returns to the current week; the others keep their selected tab.
+    else navigation.navigate(name, undefined, { merge: name !== 'Balance' });
+  }
 
   return (
     <>
@@ -80,13 +106,13 @@ export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, 
                 name={name}
                 isSelected={name === selectedName}
                 hasUnread={unreadDestinations.has(name)}
-                onPress={() => (name === 'Add' ? setIsAddSheetOpen(true) : onNavigate(name))}
+                onPress={() => selectItem(name)}
               />
             ))}
           </View>
         </>
       )}
-      <AddSheet isOpen={isAddSheetOpen} onClose={closeAddSheet} onNavigate={onNavigate} />
+      <AddSheet isOpen={isAddSheetOpen} onClose={closeAddSheet} onNavigate={navigation.navigate} />
     </>
   );
 });

@@ -4,11 +4,13 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { refetchStaleQueries } from '../api/queryCache';
 import { EnterTransition } from '../components';
-import { ScreenContext } from '../components/ScreenContext';
+import { ScreenContext, ScreenFocusContext } from '../components/ScreenContext';
 import { spacing } from '../theme';
 import { hasFloatingBar } from './routes';
 
@@ -30,22 +32,30 @@ function BackSwipeEdge() {
 /** Applies a route's `presentation`. Tabs stay mounted, and so do screens that Back returns to. */
 export function RouteFrame({ route, children }) {
   const isFocused = useIsFocused();
+  const { isFocused: getIsFocused } = useNavigation();
+  const queryClient = useQueryClient();
   const { key } = useRoute();
   const isInBackStack = useNavigationState(({ history }) =>
     history.some((item) => item.key === key),
   );
   const { presentation } = route;
   const screen = useMemo(
-    () => ({ presentation, isFocused, hasFloatingBar: hasFloatingBar({ presentation }) }),
-    [presentation, isFocused],
+    () => ({ presentation, hasFloatingBar: hasFloatingBar({ presentation }), getIsFocused }),
+    [presentation, getIsFocused],
   );
 
-  if (presentation === 'tab') return <ScreenContext value={screen}>{children}</ScreenContext>;
-  if (!isFocused && !isInBackStack) return null;
+  useEffect(() => {
+    if (isFocused) refetchStaleQueries(queryClient);
+  }, [queryClient, isFocused]);
+
+  const isTab = presentation === 'tab';
+  if (!isTab && !isFocused && !isInBackStack) return null;
   return (
     <ScreenContext value={screen}>
-      <EnterTransition style={styles.screen}>{children}</EnterTransition>
-      {presentation !== 'root' && <BackSwipeEdge />}
+      <ScreenFocusContext value={isFocused}>
+        {isTab ? children : <EnterTransition style={styles.screen}>{children}</EnterTransition>}
+      </ScreenFocusContext>
+      {!isTab && presentation !== 'root' && <BackSwipeEdge />}
     </ScreenContext>
   );
 }

@@ -8,22 +8,23 @@ import { CurrentUserContext } from './SessionContext';
 import { useServerSync } from './useServerSync';
 
 /** Drops everything that was read as a member of another couple, or while solo. */
-function useCacheResetOnCoupleChange(queryClient, coupleId) {
+function useCacheResetOnCoupleChange({ queryClient, writeQueue }, coupleId) {
   const { files } = useDeviceAdapters();
   const previousCoupleId = useRef(coupleId);
   useEffect(() => {
     if (previousCoupleId.current !== undefined && previousCoupleId.current !== coupleId) {
       queryClient.resetQueries({ predicate: (query) => query.queryKey[0] !== '/me' });
+      writeQueue.removeSyncedOperations();
       files.clearMediaCache();
     }
     previousCoupleId.current = coupleId;
-  }, [queryClient, files, coupleId]);
+  }, [queryClient, writeQueue, files, coupleId]);
 }
 
 export function CurrentUserProvider({ session, children }) {
   const userQuery = useApiQuery({ url: '/me', schema: MeRetrieveResponse });
   useServerSync(session);
-  useCacheResetOnCoupleChange(session.queryClient, userQuery.data?.coupleId);
+  useCacheResetOnCoupleChange(session, userQuery.data?.coupleId);
 
   if (!userQuery.data) {
     return (

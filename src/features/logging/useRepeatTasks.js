@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api';
 import { EntryRepeatsListResponse } from '../../api/generated/schemas';
-import { useScreen } from '../../components';
+import { useIsScreenFocused } from '../../components';
 import { useIsForeground } from '../../offline';
 
 const CHIP_COUNT = 8;
@@ -17,16 +17,17 @@ export function rankRepeatTasks(tasks, now) {
 /** The one-tap tasks. They are ranked each time the screen is shown, never under a finger. */
 export function useRepeatTasks() {
   const { t } = useTranslation('logging');
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   const isVisible = useIsForeground() && isFocused;
-  const { data, isLoading } = useApiQuery({
+  const { data, isLoading, refetch } = useApiQuery({
     url: '/entry-repeats',
     schema: EntryRepeatsListResponse,
-    // Refetching while hidden has the next ranking ready before the chips are seen again.
-    subscribed: true,
-    enabled: ({ state }) => !isVisible || !state.data || state.isInvalidated,
-    staleTime: 0,
   });
+  // Refetching while hidden has the next ranking ready before the chips are seen again.
+  useEffect(() => {
+    if (!isVisible) refetch();
+  }, [isVisible, refetch]);
+
   const [shownTasks, setShownTasks] = useState(null);
   const [wasVisible, setWasVisible] = useState(isVisible);
   if (wasVisible !== isVisible) setWasVisible(isVisible);

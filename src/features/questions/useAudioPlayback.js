@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useScreen, useSnackbar } from '../../components';
+import { useIsScreenFocused, useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 
@@ -12,7 +12,7 @@ const IDLE_STATUS = { isPlaying: false, positionSeconds: 0, durationSeconds: 0 }
  */
 export function useAudioPlayback(loadUri) {
   const { audioPlayer } = useDeviceAdapters();
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   const showSnackbar = useSnackbar();
   const [uri, setUri] = useState(null);
   const [status, setStatus] = useState(IDLE_STATUS);

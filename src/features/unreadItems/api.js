@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../api';
 import { UnreadItemsListResponse } from '../../api/generated/schemas';
-import { useIsScreenVisible, useScreen } from '../../components';
+import { useIsScreenVisible, useIsScreenFocused } from '../../components';
 import { useIsOnline } from '../../offline';
 import { UNREAD_KINDS } from './kinds';
 
@@ -24,7 +24,7 @@ export function useUnreadDestinations() {
 
 /** The ids of the `kind` records that were unread at any time since the screen gained focus. */
 export function useRetainedUnreadIds(kind) {
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   const [itemIds, setItemIds] = useState([]);
   const newItemIds = useUnreadItems()
     .filter((item) => item.kind === kind && !itemIds.includes(item.itemId))

@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import {
@@ -22,6 +23,12 @@ function SoloBalance({ entries }) {
   return <SoloPrompt title={t('solo')} message={message} />;
 }
 
+/** This tab stays mounted, and its rendering must not delay Home's response to a new entry. */
+function DeferredWeekBalance(props) {
+  const { entries, weekKey } = useDeferredValue(props);
+  return <WeekBalance entries={entries} weekKey={weekKey} />;
+}
+
 /** Takes the optional route parameter `weekKey`. */
 export function BalanceScreen({ navigation, route }) {
   const { t } = useTranslation('balance');
@@ -43,7 +50,7 @@ export function BalanceScreen({ navigation, route }) {
             onChange={(value) => navigation.setParams({ weekKey: value })}
           />
           <QueryStateView query={query}>
-            <WeekBalance entries={entries} weekKey={weekKey} />
+            <DeferredWeekBalance entries={entries} weekKey={weekKey} />
           </QueryStateView>
         </>
       ) : (

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { AppText, Button, ScreenLayout, useScreen } from '../../../components';
+import { AppText, Button, ScreenLayout, useIsScreenFocused } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
@@ -41,7 +41,7 @@ function PairedCelebration({ onDone }) {
 /** Shows `children` while the user is solo. Once paired, it celebrates and then calls `onDone`. */
 export function PairingGate({ onDone, children }) {
   const { partner } = useCurrentUser();
-  const { isFocused } = useScreen();
+  const isFocused = useIsScreenFocused();
   if (!partner) return children;
   return isFocused && <PairedCelebration onDone={onDone} />;
 }
