@@ -19,6 +19,7 @@ const SHARED_DIRECTORIES = [
 // Jest and the browser have these, so no test would fail.
 const APIS_MISSING_FROM_HERMES = [
   { property: 'formatRange' },
+  { property: 'formatToParts' },
   { property: 'toSorted' },
   ...[
     'DisplayNames',
@@ -80,7 +81,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...APIS_MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes lacks it.' })),
+        ...APIS_MISSING_FROM_HERMES.map((api) => ({
+          ...api,
+          message: 'Hermes lacks it on iOS or Android.',
+        })),
       ],
     },
   },

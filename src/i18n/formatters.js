@@ -54,14 +54,12 @@ export function formatTimeAgo(instant, now = new Date()) {
 export function formatDayRange({ firstDate, lastDate }) {
   const [first, last] = [parseISO(firstDate), parseISO(lastDate)];
   const formatter = new Intl.DateTimeFormat(undefined, MONTH_AND_DAY);
-  if (first.getMonth() !== last.getMonth()) {
+  // Hermes has no formatRange, and its formatToParts is unreliable on iOS.
+  const textsAroundDay = formatter.format(last).split(String(last.getDate()));
+  if (first.getMonth() !== last.getMonth() || textsAroundDay.length !== 2) {
     return `${formatter.format(first)} – ${formatter.format(last)}`;
   }
-  // Hermes has no DateTimeFormat.formatRange.
-  return formatter
-    .formatToParts(last)
-    .map(({ type, value }) => (type === 'day' ? `${first.getDate()}–${value}` : value))
-    .join('');
+  return textsAroundDay.join(`${first.getDate()}–${last.getDate()}`);
 }
 
 /** `name` at a length that fits a button or a sentence: whole, its first word, or cut short. */
