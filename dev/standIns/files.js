@@ -33,7 +33,10 @@ export const files = {
     await Promise.all(requests.map((request) => cache.delete(request)));
   },
 
-  writeCacheFile: async ({ type, content }) => URL.createObjectURL(new Blob([content], { type })),
+  async writeCacheFile({ type, content }) {
+    const blob = await new Response(content, { headers: { 'Content-Type': type } }).blob();
+    return URL.createObjectURL(blob);
+  },
 
   // Object URLs end with the page, so there is nothing to clear.
   async clearMediaCache() {},

@@ -46,11 +46,12 @@ export const files = {
 
   deleteFiles: async (userId) => deleteIfPresent(getUserDirectory(userId)),
 
-  /** Writes the ArrayBuffer `content` to the media cache and resolves to its URI. */
+  /** Writes `content`, an ArrayBuffer or a ReadableStream, to the cache and resolves to its URI. */
   async writeCacheFile({ name, content }) {
     const file = new File(getMediaCacheDirectory(), name);
     file.create({ intermediates: true, overwrite: true });
-    file.write(new Uint8Array(content));
+    if (content instanceof ReadableStream) await content.pipeTo(file.writableStream());
+    else file.write(new Uint8Array(content));
     return file.uri;
   },
 

@@ -25,3 +25,15 @@ test('deleting one user’s files keeps another’s', async () => {
   await files.deleteFiles('alex');
   expect([await isStored(alexFile), await isStored(samFile)]).toEqual([false, true]);
 });
+
+test('a stream is written to the cache chunk by chunk', async () => {
+  const content = new ReadableStream({
+    start(controller) {
+      controller.enqueue(Uint8Array.of(1, 2));
+      controller.enqueue(Uint8Array.of(3));
+      controller.close();
+    },
+  });
+  const uri = await files.writeCacheFile({ name: 'export.zip', content });
+  expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
+});

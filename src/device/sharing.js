@@ -8,7 +8,7 @@ export const sharing = {
 
   shareText: (message) => Share.share({ message }),
 
-  /** Shares the ArrayBuffer `content` as a file. Only iOS reports a cancellation, as false. */
+  /** Takes the parameters of `writeCacheFile`. Only iOS reports a cancellation, as false. */
   async shareFile({ name, type, content }) {
     const uri = await files.writeCacheFile({ name, type, content });
     if (Platform.OS === 'ios')

@@ -58,13 +58,13 @@ export function useHideArchive({ archiveId, onSuccess }) {
 
 /** `mutateAsync(proof)` downloads the ZIP and opens the share sheet. */
 export function useExportData() {
-  const { sharing } = useDeviceAdapters();
+  const { network, sharing } = useDeviceAdapters();
   return useApiMutation({
     buildRequest: (proof) => ({
       method: 'post',
       url: '/me/export',
       data: proof,
-      responseType: 'arraybuffer',
+      adapter: network.streamingHttpAdapter,
       timeout: EXPORT_TIMEOUT_MS,
     }),
     showsErrors: false,
