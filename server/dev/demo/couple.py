@@ -1,7 +1,8 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 
 from evenkeel.accounts.models import User
+from evenkeel.core.weeks import get_local_date
 from evenkeel.couples.models import Couple
 
 
@@ -13,3 +14,7 @@ class DemoCouple:
     alex: User
     sam: User
     now: datetime
+
+    @property
+    def today(self) -> date:
+        return get_local_date(self.now, self.couple.zone)

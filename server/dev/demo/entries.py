@@ -1,6 +1,9 @@
+from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from functools import cache
 from random import Random
+
+from django.db.models import QuerySet
 
 from dev.demo.couple import DemoCouple
 from dev.demo.entry_tasks import ONE_OFF_TASKS_BY_WEEK, ROUTINE_TASKS, DemoTask
@@ -18,7 +21,7 @@ ScheduledTask = tuple[DemoTask, datetime]
 
 def add_demo_entries(demo: DemoCouple) -> None:
     """Add six weeks of entries, up to the present."""
-    today = get_local_date(demo.now, demo.couple.zone)
+    today = demo.today
     entries = []
     for weeks_ago, alex_share in enumerate(ALEX_SHARE_BY_WEEK):
         monday = today - timedelta(weeks=weeks_ago, days=today.weekday())
@@ -27,6 +30,11 @@ def add_demo_entries(demo: DemoCouple) -> None:
         schedule = [item for day in days if day <= today for item in schedule_day(demo, tasks, day)]
         entries += divide_tasks(demo, schedule, alex_share)
     Entry.objects.bulk_create(entries)
+
+
+def list_demo_entries(demo: DemoCouple, titles: Iterable[str]) -> QuerySet[Entry]:
+    digests = [compute_title_digest(title) for title in titles]
+    return Entry.objects.filter(couple=demo.couple, title_digest__in=digests)
 
 
 def schedule_day(demo: DemoCouple, tasks: list[DemoTask], day: date) -> list[ScheduledTask]:

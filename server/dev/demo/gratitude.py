@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from dev.demo.couple import DemoCouple
-from evenkeel.core.weeks import get_local_date
 from evenkeel.gratitude.models import Gratitude
 
 # Alex's and Sam's notes, from today backward. None is a day without a note.
@@ -29,13 +28,12 @@ DAILY_NOTES = (
 
 def add_demo_gratitude(demo: DemoCouple) -> None:
     """Add two weeks of notes. Alex has not written today's yet."""
-    today = get_local_date(demo.now, demo.couple.zone)
     Gratitude.objects.bulk_create(
         Gratitude(
             couple=demo.couple,
             user=user,
             text=text,
-            date=today - timedelta(days=days_ago),
+            date=demo.today - timedelta(days=days_ago),
             created_at=demo.now - timedelta(days=days_ago),
         )
         for days_ago, texts in enumerate(DAILY_NOTES)

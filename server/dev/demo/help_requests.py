@@ -3,8 +3,8 @@ from datetime import timedelta
 from django.utils.text import capfirst
 
 from dev.demo.couple import DemoCouple
+from dev.demo.entries import list_demo_entries
 from evenkeel.entries.models import Entry
-from evenkeel.entries.suggestions import compute_title_digest
 from evenkeel.help_requests.models import HelpRequest, RequestStatus
 from evenkeel.help_requests.windows import Window, compute_expiry
 from evenkeel.help_requests.wording import parse_task
@@ -15,19 +15,20 @@ OFFERED_TITLES = ("Cleared out the garage",)
 
 def add_demo_help_requests(demo: DemoCouple) -> None:
     """Add the completed requests and offers behind some entries of earlier weeks."""
-    digests = [compute_title_digest(title) for title in REQUESTED_TITLES + OFFERED_TITLES]
-    entries = Entry.objects.filter(couple=demo.couple, title_digest__in=digests)
+    entries = list_demo_entries(demo, REQUESTED_TITLES + OFFERED_TITLES)
     HelpRequest.objects.bulk_create(build_completed_request(demo, entry) for entry in entries)
 
 
 def build_completed_request(demo: DemoCouple, entry: Entry) -> HelpRequest:
-    doer, asker = (demo.sam, demo.alex) if entry.user_id == demo.sam.id else (demo.alex, demo.sam)
+    doer, requester = (
+        (demo.sam, demo.alex) if entry.user_id == demo.sam.id else (demo.alex, demo.sam)
+    )
     phrase = parse_task(entry.title).phrase
     created_at = (entry.done_at - timedelta(hours=4)).astimezone(demo.couple.zone)
     return HelpRequest(
         couple=demo.couple,
-        user=doer if entry.title in OFFERED_TITLES else asker,
-        from_user=asker,
+        user=doer if entry.title in OFFERED_TITLES else requester,
+        from_user=requester,
         to_user=doer,
         task=capfirst(phrase),
         phrase=phrase,

@@ -1,14 +1,12 @@
 from datetime import time, timedelta
 
 from dev.demo.couple import DemoCouple
-from evenkeel.core.weeks import get_local_date
 from evenkeel.pacts.models import Pact, PactChange, PactStatus
 from evenkeel.pacts.terms import apply_terms, dump_terms
 
 
 def add_demo_pacts(demo: DemoCouple) -> None:
     """Add four active pacts, of which only "Bins out" occurs today, and a paused one."""
-    today = get_local_date(demo.now, demo.couple.zone)
     # Title, owner, days after today, time, minutes and status.
     rows = [
         ("Bins out", demo.alex, [0], time(19, 30), 10, PactStatus.ACTIVE),
@@ -25,13 +23,15 @@ def add_demo_pacts(demo: DemoCouple) -> None:
             proposed_by=owner,
             changed_by=owner,
             owner_user=owner,
-            weekdays=sorted((today + timedelta(offset)).isoweekday() for offset in day_offsets),
+            weekdays=sorted(
+                (demo.today + timedelta(offset)).isoweekday() for offset in day_offsets
+            ),
             time=start_time,
             alert_lead_min=30,
             minutes=minutes,
             status=status,
             last_change=PactChange.AGREED if status == PactStatus.ACTIVE else PactChange.PAUSED,
-            agreed_on=today - timedelta(weeks=2),
+            agreed_on=demo.today - timedelta(weeks=2),
             created_at=demo.now - timedelta(weeks=2, days=index),
         )
         apply_terms(pact, user=owner, terms={"title": title})

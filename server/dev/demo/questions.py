@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from dev.demo.couple import DemoCouple
-from evenkeel.core.weeks import get_local_date
 from evenkeel.questions.catalog import Mood
 from evenkeel.questions.models import Answer
 
@@ -47,12 +46,11 @@ DEMO_QUESTIONS = (
 
 def add_demo_questions(demo: DemoCouple) -> None:
     """Add past answers from both partners, and Sam's answer for today."""
-    today = get_local_date(demo.now, demo.couple.zone)
     Answer.objects.bulk_create(
         Answer(
             couple=demo.couple,
             user=user,
-            date=today - timedelta(days=days_ago),
+            date=demo.today - timedelta(days=days_ago),
             question_text=question_text,
             question_mood=mood,
             text=text,

@@ -2,7 +2,7 @@ from dataclasses import replace
 from functools import cache
 
 from dev.demo.couple import DemoCouple
-from evenkeel.core.weeks import get_current_week_key, shift_week_key
+from evenkeel.core.weeks import get_week_key, shift_week_key
 from evenkeel.stories.generation import generate_story
 from evenkeel.stories.models import WeeklyStory
 from evenkeel.stories.services import complete_story
@@ -18,7 +18,7 @@ generate_story_once = cache(generate_story)
 
 def add_demo_stories(demo: DemoCouple) -> None:
     for weeks_ago in range(1, STORY_COUNT + 1):
-        week_key = shift_week_key(get_current_week_key(demo.couple.zone), weeks=-weeks_ago)
+        week_key = shift_week_key(get_week_key(demo.today), weeks=-weeks_ago)
         story = WeeklyStory.objects.create(couple=demo.couple, week_key=week_key)
         summary = replace(
             build_week_summary(couple=demo.couple, week_key=week_key), seed=STORY_SEED

@@ -1,8 +1,7 @@
 from datetime import timedelta
 
 from dev.demo.couple import DemoCouple
-from evenkeel.entries.models import Entry
-from evenkeel.entries.suggestions import compute_title_digest
+from dev.demo.entries import list_demo_entries
 from evenkeel.thank_yous.models import ThankYou
 
 # Each title is a one-off entry of an earlier week.
@@ -15,7 +14,6 @@ TEXT_BY_ENTRY_TITLE = {
 
 
 def add_demo_thank_yous(demo: DemoCouple) -> None:
-    digests = [compute_title_digest(title) for title in TEXT_BY_ENTRY_TITLE]
     entry_thank_yous = [
         ThankYou(
             couple=demo.couple,
@@ -24,7 +22,7 @@ def add_demo_thank_yous(demo: DemoCouple) -> None:
             text=TEXT_BY_ENTRY_TITLE[entry.title],
             created_at=entry.done_at + timedelta(hours=2),
         )
-        for entry in Entry.objects.filter(couple=demo.couple, title_digest__in=digests)
+        for entry in list_demo_entries(demo, TEXT_BY_ENTRY_TITLE)
     ]
     note_thank_you = ThankYou(
         couple=demo.couple,

@@ -1,13 +1,12 @@
 from datetime import timedelta
 
 from dev.demo.couple import DemoCouple
-from evenkeel.core.weeks import get_day_start, get_local_date
+from evenkeel.core.weeks import get_day_start
 from evenkeel.todos.models import Todo
 
 
 def add_demo_todos(demo: DemoCouple) -> None:
-    zone = demo.couple.zone
-    midnight = get_day_start(get_local_date(demo.now, zone), zone)
+    midnight = get_day_start(demo.today, demo.couple.zone)
     this_evening = midnight + timedelta(hours=18)
     tomorrow_morning = midnight + timedelta(days=1, hours=9)
     in_four_days = midnight + timedelta(days=4, hours=17)

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from dev.demo.build import DEMO_PASSWORD, DEMO_TIMEZONE, build_demo_couple
+from evenkeel.entries.models import Entry
 from testing.api import ApiClient
 
 
@@ -19,6 +20,17 @@ def test_alex_carries_about_62_percent_on_any_weekday(db, time_machine, monkeypa
     minutes = balance["minutesByUser"]
     assert minutes[str(alex.id)] / sum(minutes.values()) == pytest.approx(0.62, abs=0.02)
     assert balance["imbalanceFlag"]
+
+
+@pytest.mark.parametrize(
+    "instant",
+    ["2027-01-04T00:05-05:00", "2027-03-14T03:05-04:00", "2027-11-07T01:30-05:00"],
+    ids=["after week 53", "clocks go forward", "clocks go back"],
+)
+def test_no_entry_is_in_the_future(db, time_machine, instant):
+    time_machine.move_to(instant)
+    demo = build_demo_couple()
+    assert Entry.objects.latest("done_at").done_at <= demo.now
 
 
 def test_demo_login_works(anonymous_client):

@@ -34,6 +34,11 @@ class ApiView(APIView):
         is_partial = self.request.method == "PATCH"
         return self._validate_input(serializer_class, self.request.data, is_partial=is_partial)
 
+    def read_edit(self, serializer_class: SerializerClass) -> dict[str, Any]:
+        """Return an `EditSerializer` body as a service's `changes` and `edited_at` arguments."""
+        changes = self.read_body(serializer_class)
+        return {"edited_at": changes.pop("edited_at", None), "changes": changes}
+
     def read_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
         parameters = underscoreize(self.request.query_params.dict())
         return self._validate_input(serializer_class, parameters)

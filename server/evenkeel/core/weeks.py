@@ -8,6 +8,10 @@ def get_local_date(instant: datetime, zone: ZoneInfo) -> date:
     return instant.astimezone(zone).date()
 
 
+def get_today(zone: ZoneInfo) -> date:
+    return datetime.now(zone).date()
+
+
 def get_day_start(day: date, zone: ZoneInfo) -> datetime:
     return datetime.combine(day, time.min, zone).astimezone(UTC)
 
@@ -18,7 +22,7 @@ def get_week_key(day: date) -> str:
 
 
 def get_current_week_key(zone: ZoneInfo) -> str:
-    return get_week_key(datetime.now(zone).date())
+    return get_week_key(get_today(zone))
 
 
 def get_week_monday(week_key: str) -> date:

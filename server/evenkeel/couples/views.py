@@ -5,15 +5,11 @@ from rest_framework.response import Response
 from evenkeel.accounts.serializers import UserSerializer
 from evenkeel.core.rate_limits import RateLimit
 from evenkeel.core.views import ApiView
-from evenkeel.couples.calendar import build_calendar
 from evenkeel.couples.serializers import (
-    CalendarSerializer,
     CoupleSerializer,
     CoupleSettingsSerializer,
     InviteSerializer,
     JoinSerializer,
-    TimezoneListSerializer,
-    TimezoneQuerySerializer,
 )
 from evenkeel.couples.services import (
     create_invite,
@@ -21,7 +17,6 @@ from evenkeel.couples.services import (
     join_couple,
     set_couple_timezone,
 )
-from evenkeel.couples.timezones import search_timezones
 
 # A success does not clear the count: one known code would then allow unlimited guesses.
 INVITE_LIMIT = RateLimit("invite", per_account="15 per 15 minutes")
@@ -57,20 +52,3 @@ class CurrentCoupleView(ApiView):
     def patch(self, request: Request) -> Response:
         couple = set_couple_timezone(user=self.user, **self.read_body(CoupleSettingsSerializer))
         return Response(self.serialize(CoupleSerializer, couple))
-
-
-class TimezonesView(ApiView):
-    @extend_schema(parameters=[TimezoneQuerySerializer], responses=TimezoneListSerializer)
-    def get(self, request: Request) -> Response:
-        """Up to 20 time zones that match a city or a part of their name."""
-        query = self.read_query(TimezoneQuerySerializer)
-        timezones = search_timezones(home_timezone=self.user.timezone, **query)
-        return Response(self.serialize(TimezoneListSerializer, {"results": timezones}))
-
-
-class CalendarView(ApiView):
-    @extend_schema(responses=CalendarSerializer)
-    def get(self, request: Request) -> Response:
-        """The previous, current and next week in the couple's zone, or a solo user's own."""
-        calendar = build_calendar(zone=self.user.calendar_zone)
-        return Response(self.serialize(CalendarSerializer, calendar))

@@ -4,16 +4,15 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from django.db.models import F
-from django.utils import timezone
 
 from evenkeel.core.errors import DomainError
-from evenkeel.core.weeks import get_local_date
+from evenkeel.core.weeks import get_today
 from evenkeel.couples.models import Couple
 from evenkeel.date_ideas.models import DAILY_GENERATION_LIMIT, AiUsage
 
 
 def count_generations_left(*, couple: Couple) -> int:
-    today = get_local_date(timezone.now(), couple.zone)
+    today = get_today(couple.zone)
     usage = AiUsage.objects.filter(couple=couple, date=today).first()
     return DAILY_GENERATION_LIMIT - (usage.date_idea_calls if usage else 0)
 
@@ -21,7 +20,7 @@ def count_generations_left(*, couple: Couple) -> int:
 @contextmanager
 def reserve_generation(*, couple: Couple) -> Iterator[None]:
     """Use one of today's generations or answer 429. An exception in the block refunds it."""
-    today = get_local_date(timezone.now(), couple.zone)
+    today = get_today(couple.zone)
     AiUsage.objects.bulk_create([AiUsage(couple=couple, date=today)], ignore_conflicts=True)
     usage = AiUsage.objects.filter(couple=couple, date=today)
     available_usage = usage.filter(date_idea_calls__lt=DAILY_GENERATION_LIMIT)

@@ -45,9 +45,8 @@ class EntriesView(ApiView):
 class EntryView(ApiView):
     @extend_schema(request=EntryEditSerializer, responses=EntrySerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
-        changes = self.read_body(EntryEditSerializer)
-        edited_at = changes.pop("edited_at", None)
-        entry = update_entry(user=self.user, entry_id=pk, changes=changes, edited_at=edited_at)
+        edit = self.read_edit(EntryEditSerializer)
+        entry = update_entry(user=self.user, entry_id=pk, **edit)
         return Response(self.serialize(EntrySerializer, entry))
 
     @extend_schema(responses={204: None})

@@ -48,11 +48,8 @@ class FeelingView(ApiView):
     @extend_schema(request=FeelingEditSerializer, responses=FeelingSerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
         """Share a private feeling, or withdraw a shared one by making it private."""
-        changes = self.read_body(FeelingEditSerializer)
-        edited_at = changes.pop("edited_at", None)
-        feeling = update_feeling(
-            user=self.user, feeling_id=pk, changes=changes, edited_at=edited_at
-        )
+        edit = self.read_edit(FeelingEditSerializer)
+        feeling = update_feeling(user=self.user, feeling_id=pk, **edit)
         return Response(self.serialize(FeelingSerializer, feeling))
 
     @extend_schema(responses={204: None})

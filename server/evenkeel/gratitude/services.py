@@ -44,15 +44,15 @@ def create_gratitude(
         return repeated_note
     couple = lock_active_couple(user=user, couple_id=couple_id)
     created_at = created_at or timezone.now()
-    date = get_local_date(created_at, couple.zone)
+    local_date = get_local_date(created_at, couple.zone)
 
-    if existing_note := Gratitude.objects.filter(couple=couple, date=date, user=user).first():
+    if existing_note := Gratitude.objects.filter(couple=couple, date=local_date, user=user).first():
         if existing_note.id != replaces_id and existing_note.text != text:
             raise GratitudeConflictError
         delete_gratitude(user=user, gratitude_id=existing_note.id)
 
     note = Gratitude.objects.create(
-        id=id, couple=couple, user=user, date=date, text=text, created_at=created_at
+        id=id, couple=couple, user=user, date=local_date, text=text, created_at=created_at
     )
     publish_record_change(resource="gratitude", record=note)
     notify_partner(sender=user, kind=UnreadKind.GRATITUDE, item_id=id)

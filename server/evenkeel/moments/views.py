@@ -62,9 +62,8 @@ class MomentView(ApiView):
     @extend_schema(request=MomentEditSerializer, responses=MomentSerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
         """A multipart `photo` adds or replaces the photo, and a null one removes it."""
-        changes = self.read_body(MomentEditSerializer)
-        edited_at = changes.pop("edited_at", None)
-        moment = update_moment(user=self.user, moment_id=pk, changes=changes, edited_at=edited_at)
+        edit = self.read_edit(MomentEditSerializer)
+        moment = update_moment(user=self.user, moment_id=pk, **edit)
         return Response(self.serialize(MomentSerializer, moment))
 
     @extend_schema(responses={204: None})

@@ -10,12 +10,12 @@ from rest_framework.exceptions import ValidationError
 from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
 from evenkeel.core.records import find_repeated_create
+from evenkeel.core.weeks import get_today
 from evenkeel.couples.selectors import CoupleEndedError, lock_active_couple
 from evenkeel.entries.models import Entry, EntrySource
 from evenkeel.entries.services import insert_entry
-from evenkeel.pacts.announcements import publish_pact_event, save_and_announce
 from evenkeel.pacts.models import Pact, PactChange, PactCompletion, PactSkip, PactStatus
-from evenkeel.pacts.schedule import get_today
+from evenkeel.pacts.notifications import publish_pact_event, save_pact_change
 from evenkeel.pacts.selectors import get_pact
 from evenkeel.pacts.services import lock_pact, require_status
 from evenkeel.unread_items.kinds import UnreadKind
@@ -85,7 +85,7 @@ def take_occurrence(*, user: User, pact_id: UUID, date: date) -> None:
     else:
         skip.taken_by = user
         skip.save(update_fields=["taken_by"])
-        save_and_announce(pact, user=user, change=PactChange.TAKEN)
+        save_pact_change(pact, user=user, change=PactChange.TAKEN)
     _withdraw_resolved_skip_notice(pact)
 
 

@@ -37,13 +37,16 @@ def list_occurrences(*, viewer: User, pacts: list[Pact]) -> list[Occurrence]:
     """Return this and next week's occurrences, and later ones up to the viewer's 60th alert."""
     calendar = _OccurrenceCalendar(viewer)
     active_pacts = [pact for pact in pacts if pact.status == PactStatus.ACTIVE]
-    shared = [item for pact in active_pacts for item in calendar.iterate_shared_period(pact)]
+    shared_occurrences = [
+        item for pact in active_pacts for item in calendar.iterate_shared_period(pact)
+    ]
     alerts = heapq.merge(
         *(calendar.iterate_alerts(pact) for pact in pacts if pact.owner_user_id == viewer.id),
         key=attrgetter("alert_at"),
     )
     occurrences_by_key = {
-        (item.pact_id, item.date): item for item in [*shared, *islice(alerts, UPCOMING_ALERT_COUNT)]
+        (item.pact_id, item.date): item
+        for item in [*shared_occurrences, *islice(alerts, UPCOMING_ALERT_COUNT)]
     }
     return sorted(occurrences_by_key.values(), key=attrgetter("starts_at"))
 

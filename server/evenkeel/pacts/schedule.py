@@ -8,10 +8,6 @@ from zoneinfo import ZoneInfo
 from evenkeel.pacts.models import Pact
 
 
-def get_today(zone: ZoneInfo) -> date:
-    return datetime.now(zone).date()
-
-
 def iterate_dates(pact: Pact, *, first_date: date) -> Iterator[date]:
     """Yield the dates on the pact's weekdays from `first_date` on, without end."""
     days = (first_date + timedelta(days=offset) for offset in count())

@@ -1,4 +1,4 @@
-"""A pact's life: propose, agree, decline, edit, pause, resume and delete."""
+"""A pact's lifecycle: propose, agree, decline, edit, pause, resume and delete."""
 
 from collections.abc import Mapping
 from typing import Any
@@ -10,11 +10,11 @@ from rest_framework.exceptions import NotFound
 from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
 from evenkeel.core.records import find_repeated_create
+from evenkeel.core.weeks import get_today
 from evenkeel.couples.models import Couple
 from evenkeel.couples.selectors import lock_active_couple, lock_couple_if_paired
-from evenkeel.pacts.announcements import save_and_announce
 from evenkeel.pacts.models import Pact, PactChange, PactStatus
-from evenkeel.pacts.schedule import get_today
+from evenkeel.pacts.notifications import save_pact_change
 from evenkeel.pacts.selectors import get_pact, list_pacts
 from evenkeel.pacts.terms import apply_terms, dump_terms, load_terms
 
@@ -32,7 +32,7 @@ def propose_pact(*, user: User, id: UUID, couple_id: UUID, **terms: Any) -> Pact
         raise DomainError("too_many_pacts", f"The couple already has {MAX_PACT_COUNT} pacts.")
     pact = Pact(id=id, couple=couple, user=user, proposed_by=user)
     apply_terms(pact, user=user, terms=terms)
-    save_and_announce(pact, user=user, change=PactChange.PROPOSED)
+    save_pact_change(pact, user=user, change=PactChange.PROPOSED)
     return pact
 
 
@@ -51,7 +51,7 @@ def edit_pact(
         pact.was_retitled_by_partner = True
     apply_terms(pact, user=user, terms=changes)
     change = PactChange.EDITED if pact.previous_terms else PactChange.PROPOSED
-    save_and_announce(pact, user=user, change=change)
+    save_pact_change(pact, user=user, change=change)
     return pact
 
 
@@ -66,7 +66,7 @@ def agree_to_pact(*, user: User, pact_id: UUID, revision: int) -> Pact:
     pact.agreed_terms = dump_terms(pact)
     pact.agreed_on = get_today(user.calendar_zone)
     pact.previous_terms = None
-    save_and_announce(pact, user=user, change=PactChange.AGREED)
+    save_pact_change(pact, user=user, change=PactChange.AGREED)
     return pact
 
 
@@ -81,7 +81,7 @@ def decline_pact(*, user: User, pact_id: UUID, revision: int) -> Pact:
     pact.previous_terms = None
     _start_revision(pact, pact.fallback_status)
     change = PactChange.WITHDRAWN if pact.proposed_by_id == user.id else PactChange.DECLINED
-    save_and_announce(pact, user=user, change=change)
+    save_pact_change(pact, user=user, change=change)
     return pact
 
 
@@ -90,7 +90,7 @@ def pause_pact(*, user: User, pact_id: UUID) -> Pact:
     pact = lock_pact(user=user, pact_id=pact_id)
     require_status(pact, PactStatus.ACTIVE)
     _start_revision(pact, PactStatus.PAUSED)
-    save_and_announce(pact, user=user, change=PactChange.PAUSED)
+    save_pact_change(pact, user=user, change=PactChange.PAUSED)
     return pact
 
 
@@ -101,7 +101,7 @@ def resume_pact(*, user: User, pact_id: UUID) -> Pact:
     require_status(pact, PactStatus.PAUSED, PactStatus.DECLINED)
     _open_proposal(pact, user)
     change = PactChange.RESUMED if pact.agreed_terms else PactChange.PROPOSED
-    save_and_announce(pact, user=user, change=change)
+    save_pact_change(pact, user=user, change=change)
     return pact
 
 
@@ -111,7 +111,7 @@ def delete_pact(*, user: User, pact_id: UUID) -> None:
     pact = get_pact(viewer=user, pact_id=pact_id)
     if pact.status != PactStatus.ENDED:
         _start_revision(pact, PactStatus.ENDED)
-        save_and_announce(pact, user=user, change=PactChange.DELETED)
+        save_pact_change(pact, user=user, change=PactChange.DELETED)
 
 
 def end_couple_pacts(*, couple: Couple) -> None:

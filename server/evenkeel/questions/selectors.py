@@ -4,11 +4,10 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
-from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from evenkeel.accounts.models import User
-from evenkeel.core.weeks import get_local_date
+from evenkeel.core.weeks import get_local_date, get_today
 from evenkeel.couples.selectors import list_couple_records
 from evenkeel.questions.catalog import get_question_for_date
 from evenkeel.questions.models import Answer
@@ -71,7 +70,7 @@ def _list_questions(*, viewer: User, last_date: date, day_count: int) -> list[Da
     pairing_date = get_local_date(couple.paired_at, couple.zone)
     if last_date < pairing_date - timedelta(days=2):
         return []
-    last_date = min(last_date, get_local_date(timezone.now(), couple.zone))
+    last_date = min(last_date, get_today(couple.zone))
     dates = [last_date - timedelta(days=offset) for offset in range(day_count)]
 
     answers = list_couple_records(Answer, viewer=viewer).filter(date__range=(dates[-1], last_date))

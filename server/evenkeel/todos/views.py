@@ -32,9 +32,8 @@ class TodosView(ApiView):
 class TodoView(ApiView):
     @extend_schema(request=TodoEditSerializer, responses=TodoSerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
-        changes = self.read_body(TodoEditSerializer)
-        edited_at = changes.pop("edited_at", None)
-        todo = update_todo(user=self.user, todo_id=pk, changes=changes, edited_at=edited_at)
+        edit = self.read_edit(TodoEditSerializer)
+        todo = update_todo(user=self.user, todo_id=pk, **edit)
         return Response(self.serialize(TodoSerializer, todo))
 
     @extend_schema(responses={204: None})

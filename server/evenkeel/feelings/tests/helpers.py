@@ -28,7 +28,3 @@ def send_reply(client, feeling, text="I hear you"):
 
 def list_feelings(client):
     return client.get("/feelings").json()["results"]
-
-
-def list_unread_kinds(client):
-    return [item["kind"] for item in client.get("/unread-items").json()["results"]]

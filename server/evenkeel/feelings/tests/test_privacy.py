@@ -1,14 +1,10 @@
 import pytest
 
 from evenkeel.couples.services import end_couple
-from evenkeel.feelings.tests.helpers import (
-    edit_feeling,
-    express_feeling,
-    list_feelings,
-    list_unread_kinds,
-)
+from evenkeel.feelings.tests.helpers import edit_feeling, express_feeling, list_feelings
 from evenkeel.push.models import PendingPush
 from testing.factories import pair_users
+from testing.unread_items import list_unread_kinds
 
 
 def withdraw_feeling(client, feeling):

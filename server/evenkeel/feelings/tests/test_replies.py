@@ -2,14 +2,10 @@ import pytest
 
 from evenkeel.feelings.models import FeelingReply
 from evenkeel.feelings.services import reply_to_feeling
-from evenkeel.feelings.tests.helpers import (
-    express_feeling,
-    list_feelings,
-    list_unread_kinds,
-    send_reply,
-)
+from evenkeel.feelings.tests.helpers import express_feeling, list_feelings, send_reply
 from testing.api import get_invalid_fields
 from testing.concurrency import run_concurrently, run_overlapping
+from testing.unread_items import list_unread_kinds
 
 
 @pytest.fixture

@@ -6,11 +6,11 @@ from evenkeel.feelings.tests.helpers import (
     build_feeling_body,
     express_feeling,
     list_feelings,
-    list_unread_kinds,
     send_reply,
 )
 from testing.api import get_error, get_invalid_fields
 from testing.factories import pair_users
+from testing.unread_items import list_unread_kinds
 
 
 def test_partner_reads_a_shared_feeling(owner_client, partner_client):

@@ -6,6 +6,7 @@ import pytest
 from evenkeel.couples.services import end_couple
 from testing.api import ApiClient, get_error, get_invalid_fields
 from testing.concurrency import run_concurrently
+from testing.unread_items import list_unread_ids
 
 SUNDAY_NOON = "2026-01-11T17:00:00Z"
 LAST_SECOND_OF_SUNDAY = "2026-01-12T04:59:59Z"
@@ -23,10 +24,6 @@ def patch_note(client, note, **fields):
 
 def list_texts(client):
     return [note["text"] for note in client.get("/gratitude").json()["results"]]
-
-
-def list_unread_ids(client):
-    return [item["itemId"] for item in client.get("/unread-items").json()["results"]]
 
 
 @pytest.fixture

@@ -25,7 +25,3 @@ def post_action(client, help_request, action):
 
 def list_statuses(client):
     return [item["status"] for item in client.get("/help-requests").json()["results"]]
-
-
-def list_unread_kinds(client):
-    return [item["kind"] for item in client.get("/unread-items").json()["results"]]

@@ -6,15 +6,11 @@ from django.utils import timezone
 
 from evenkeel.help_requests.selectors import list_completed_requests
 from evenkeel.help_requests.services import close_open_requests
-from evenkeel.help_requests.tests.helpers import (
-    list_statuses,
-    list_unread_kinds,
-    post_action,
-    send_request,
-)
+from evenkeel.help_requests.tests.helpers import list_statuses, post_action, send_request
 from testing.api import ApiClient, get_error
 from testing.concurrency import run_concurrently
 from testing.entries import list_entries, log_entry
+from testing.unread_items import list_unread_kinds
 
 STATUS_BY_DOER_ACTION = {
     "accept": "accepted",

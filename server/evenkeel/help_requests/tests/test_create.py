@@ -6,13 +6,13 @@ import pytest
 from evenkeel.couples.services import end_couple
 from evenkeel.help_requests.tests.helpers import (
     list_statuses,
-    list_unread_kinds,
     post_action,
     post_request,
     send_request,
 )
 from testing.api import ApiClient, get_error, get_invalid_fields
 from testing.concurrency import run_concurrently
+from testing.unread_items import list_unread_kinds
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from evenkeel.moments.services import update_moment
 from evenkeel.moments.tests.helpers import build_image, patch_moment, post_moment
 from testing.api import get_error, get_invalid_fields
 from testing.concurrency import run_overlapping, spy_on_connections
+from testing.unread_items import list_unread_kinds
 
 
 def list_texts(client):
@@ -71,8 +72,7 @@ def test_create_publishes_an_event_to_the_partner(owner_client, partner, events)
 def test_create_gives_the_partner_an_unread_item(owner_client, partner_client):
     post_moment(owner_client)
 
-    [item] = partner_client.get("/unread-items").json()["results"]
-    assert item["kind"] == "moment"
+    assert list_unread_kinds(partner_client) == ["moment"]
 
 
 def test_delete_withdraws_the_unread_item(owner_client, partner_client):
@@ -80,7 +80,7 @@ def test_delete_withdraws_the_unread_item(owner_client, partner_client):
 
     owner_client.delete(f"/moments/{moment['id']}")
 
-    assert partner_client.get("/unread-items").json()["results"] == []
+    assert list_unread_kinds(partner_client) == []
 
 
 def test_author_edits_the_text(owner_client):

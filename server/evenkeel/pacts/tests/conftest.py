@@ -6,7 +6,7 @@ from testing.pacts import make_active_pact, propose_pact
 
 
 @pytest.fixture(autouse=True)
-def _travel_to_monday(time_machine):
+def _set_clock_to_monday(time_machine):
     time_machine.move_to(datetime(2027, 3, 22, 12, tzinfo=UTC))
 
 

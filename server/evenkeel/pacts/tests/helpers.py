@@ -2,10 +2,6 @@ TUESDAY = "2027-03-23"
 NEXT_TUESDAY = "2027-03-30"
 
 
-def list_unread_kinds(client):
-    return [item["kind"] for item in client.get("/unread-items").json()["results"]]
-
-
 def list_pacts(client):
     return client.get("/pacts").json()["results"]
 

@@ -1,10 +1,11 @@
 import pytest
 
 from evenkeel.pacts.services import delete_pact
-from evenkeel.pacts.tests.helpers import get_pact, list_pacts, list_unread_kinds
+from evenkeel.pacts.tests.helpers import get_pact, list_pacts
 from testing.api import get_error
 from testing.concurrency import run_concurrently, run_overlapping
 from testing.pacts import edit_pact, post_pact_action
+from testing.unread_items import list_unread_kinds
 
 
 def test_partners_agreement_activates_the_pact(proposal, partner_client, couple):

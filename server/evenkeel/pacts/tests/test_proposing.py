@@ -5,9 +5,10 @@ import pytest
 from evenkeel.couples.services import end_couple
 from evenkeel.pacts import services
 from evenkeel.pacts.models import Pact
-from evenkeel.pacts.tests.helpers import TUESDAY, list_pacts, list_unread_kinds
+from evenkeel.pacts.tests.helpers import TUESDAY, list_pacts
 from testing.api import get_error, get_invalid_fields
 from testing.pacts import build_pact_body, list_occurrences, post_pact_action, propose_pact
+from testing.unread_items import list_unread_kinds
 
 
 def test_proposer_counts_as_agreed(proposal, owner):

@@ -1,8 +1,9 @@
 import pytest
 
-from evenkeel.pacts.tests.helpers import NEXT_TUESDAY, TUESDAY, get_pact, list_unread_kinds
+from evenkeel.pacts.tests.helpers import NEXT_TUESDAY, TUESDAY, get_pact
 from testing.api import get_error
 from testing.pacts import complete_occurrence, edit_pact, list_occurrences, post_pact_action
+from testing.unread_items import list_unread_kinds
 
 
 @pytest.fixture

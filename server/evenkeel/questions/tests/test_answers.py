@@ -6,6 +6,7 @@ from evenkeel.questions.models import Answer
 from evenkeel.questions.tests.helpers import get_question, send_answer
 from testing.api import get_error, get_invalid_fields
 from testing.concurrency import run_concurrently
+from testing.unread_items import list_unread_kinds
 
 
 def test_typed_answer_is_trimmed_and_has_no_transcript(owner_client):
@@ -56,8 +57,7 @@ def test_answer_for_another_couple_is_refused(owner_client):
 def test_answer_gives_the_partner_an_unread_item(owner_client, partner_client):
     send_answer(owner_client)
 
-    items = partner_client.get("/unread-items").json()["results"]
-    assert [item["kind"] for item in items] == ["answer"]
+    assert list_unread_kinds(partner_client) == ["answer"]
 
 
 @pytest.mark.django_db(transaction=True)

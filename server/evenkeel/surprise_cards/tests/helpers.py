@@ -14,7 +14,3 @@ def send_vote(client, card_id):
 
 def list_card_ids(client, **query):
     return [card["id"] for card in client.get("/surprise-cards", query).json()["results"]]
-
-
-def list_unread_ids(client):
-    return [item["itemId"] for item in client.get("/unread-items").json()["results"]]

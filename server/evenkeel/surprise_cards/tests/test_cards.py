@@ -3,13 +3,9 @@ from uuid import uuid4
 import pytest
 
 from evenkeel.surprise_cards.services import MAX_SEALED_CARDS_PER_SENDER
-from evenkeel.surprise_cards.tests.helpers import (
-    list_card_ids,
-    list_unread_ids,
-    send_card,
-    send_vote,
-)
+from evenkeel.surprise_cards.tests.helpers import list_card_ids, send_card, send_vote
 from testing.api import get_error, get_invalid_fields
+from testing.unread_items import list_unread_ids
 
 
 def test_new_card_is_sealed_without_votes(owner_client):

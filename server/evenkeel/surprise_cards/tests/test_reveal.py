@@ -4,8 +4,9 @@ from django.utils import timezone
 
 from evenkeel.couples.services import end_couple
 from evenkeel.surprise_cards.models import SurpriseCard
-from evenkeel.surprise_cards.tests.helpers import CONTENT, list_unread_ids, send_vote
+from evenkeel.surprise_cards.tests.helpers import CONTENT, send_vote
 from testing.concurrency import run_concurrently
+from testing.unread_items import list_unread_ids
 
 CLIENT_FIXTURES = ["owner_client", "partner_client"]
 

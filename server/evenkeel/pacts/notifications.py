@@ -1,13 +1,13 @@
 """How a change to a pact reaches both partners' apps."""
 
 from evenkeel.accounts.models import User
-from evenkeel.core.events import publish_event
+from evenkeel.couples.events import publish_record_change
 from evenkeel.pacts.models import Pact, PactChange, PactStatus
 from evenkeel.unread_items.kinds import UnreadKind
 from evenkeel.unread_items.services import notify_partner, remove_unread_items
 
 
-def save_and_announce(pact: Pact, *, user: User, change: PactChange) -> None:
+def save_pact_change(pact: Pact, *, user: User, change: PactChange) -> None:
     """Save `pact`, and replace its outdated unread items with one for the user's partner."""
     pact.last_change = change
     pact.changed_by = user
@@ -24,4 +24,4 @@ def save_and_announce(pact: Pact, *, user: User, change: PactChange) -> None:
 
 
 def publish_pact_event(pact: Pact) -> None:
-    publish_event(resource="pacts", record_id=pact.id, user_ids=pact.couple.member_ids)
+    publish_record_change(resource="pacts", record=pact)
