@@ -4,7 +4,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Scale from 'lucide-react-native/icons/scale';
-import { memo, useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,6 +17,7 @@ import {
 import { useUnreadDestinations } from '../features/unreadItems';
 import { FLOATING_BAR_HEIGHT, radii, spacing, useAppTheme } from '../theme';
 import { AddSheet } from './AddSheet';
+import { usePreloadedRoutes } from './usePreloadedRoutes';
 
 const ICONS_BY_NAME = {
   Home: House,
@@ -25,9 +26,6 @@ const ICONS_BY_NAME = {
   Connect: Heart,
   Plans: CalendarCheck,
 };
-
-const PRELOADED_TABS = ['Balance', 'Connect', 'Plans'];
-const PRELOAD_INTERVAL_MS = 1000;
 
 function BarItem({ name, isSelected, hasUnread, onPress }) {
   const { t } = useTranslation('navigation');
@@ -54,24 +52,8 @@ function BarItem({ name, isSelected, hasUnread, onPress }) {
   );
 }
 
-/** Mounts the other tabs soon after launch, so that they open at once and also work offline. */
-function usePreloadedTabs(navigation) {
-  useEffect(() => {
-    const timers = PRELOADED_TABS.map((name, index) =>
-      setTimeout(
-        () => {
-          const { params } = navigation.getState().routes.find((route) => route.name === name);
-          navigation.preload(name, params);
-        },
-        (index + 1) * PRELOAD_INTERVAL_MS,
-      ),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [navigation]);
-}
-
 export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, navigation }) {
-  usePreloadedTabs(navigation);
+  usePreloadedRoutes(navigation);
   const { colors, shadows } = useAppTheme();
   const bottom = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();

@@ -12,7 +12,7 @@ import { refetchStaleQueries } from '../api/queryCache';
 import { EnterTransition } from '../components';
 import { ScreenContext, ScreenFocusContext } from '../components/ScreenContext';
 import { spacing } from '../theme';
-import { hasFloatingBar } from './routes';
+import { hasFloatingBar, isPersistentRoute } from './routes';
 
 const BACK_SWIPE_DISTANCE = 60;
 
@@ -29,7 +29,7 @@ function BackSwipeEdge() {
   );
 }
 
-/** Applies a route's `presentation`. Tabs stay mounted, and so do screens that Back returns to. */
+/** Applies a route's `presentation`. A screen stays mounted while Back can return to it. */
 export function RouteFrame({ route, children }) {
   const isFocused = useIsFocused();
   const { isFocused: getIsFocused } = useNavigation();
@@ -49,7 +49,7 @@ export function RouteFrame({ route, children }) {
   }, [queryClient, isFocused]);
 
   const isTab = presentation === 'tab';
-  if (!isTab && !isFocused && !isInBackStack) return null;
+  if (!isPersistentRoute(route) && !isFocused && !isInBackStack) return null;
   return (
     <ScreenContext value={screen}>
       <ScreenFocusContext value={isFocused}>

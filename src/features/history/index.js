@@ -6,6 +6,7 @@ export const historyRoutes = [
     component: HistoryScreen,
     presentation: 'page',
     parentTab: 'Balance',
+    isPersistent: true,
     path: 'history',
   },
 ];

@@ -24,7 +24,7 @@ function EntryDetails({ entry }) {
       <AppText variant="detail" color="secondaryText">
         {`${formatEntryDuration(entry)} · ${areaName}`.trim()}
       </AppText>
-      <SyncStatusLabel record={entry} />
+      {entry.syncStatus && <SyncStatusLabel record={entry} />}
       {entry.isTitleHidden && (
         <View role="img" aria-label={t('titleHidden')}>
           <EyeOff size={14} color={colors.secondaryText} />
@@ -71,11 +71,13 @@ export function EntryRow({ entry, isFirst, isLast, actions, onOpenMenu }) {
       ) : (
         row
       )}
-      <FailedSyncActions
-        record={entry}
-        onEdit={actions.edit?.onPress}
-        onDiscard={actions.discard?.onPress}
-      />
+      {actions.discard && (
+        <FailedSyncActions
+          record={entry}
+          onEdit={actions.edit.onPress}
+          onDiscard={actions.discard.onPress}
+        />
+      )}
     </CardSegment>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import {
@@ -6,6 +6,7 @@ import {
   OfflineNotice,
   RecordList,
   ScreenLayout,
+  useIsScreenFocused,
   WeekStepper,
 } from '../../../components';
 import { useWeekEntries } from '../../entries';
@@ -24,12 +25,20 @@ export function HistoryScreen({ navigation, route }) {
   const { currentWeekKey } = useCalendar();
   const { weekKey = currentWeekKey, userId, area, tag } = route.params ?? {};
   const { query, entries } = useWeekEntries(weekKey);
+  const listRef = useRef(null);
   const getEntryActions = useEntryActions();
   const [menu, setMenu] = useState({ isOpen: false, items: [] });
   const rows = useMemo(
     () => buildHistoryRows(filterEntries(entries, { userId, area, tag })),
     [entries, userId, area, tag],
   );
+  // While hidden, the list must not delay Home's response to a new entry.
+  const deferredRows = useDeferredValue(rows);
+  const records = useIsScreenFocused() ? rows : deferredRows;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [route.params]);
 
   function renderRow({ id, type, ...row }) {
     if (type === 'day') return <DayHeading {...row} />;
@@ -43,7 +52,8 @@ export function HistoryScreen({ navigation, route }) {
     <ScreenLayout title={t('title')} isScrollable={false}>
       <RecordList
         query={query}
-        records={rows}
+        records={records}
+        ref={listRef}
         renderRecord={renderRow}
         getItemType={(row) => row.type}
         ItemSeparatorComponent={null}

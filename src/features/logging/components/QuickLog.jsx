@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
 import { Card, IconButton, TextField } from '../../../components';
 import { useAccountValue } from '../../../offline';
@@ -70,7 +70,9 @@ export const QuickLog = memo(function QuickLog() {
           )
         }
       />
-      {tasks.length === 0 && <RepeatChips tasks={repeatTasks} />}
+      <View style={tasks.length > 0 && styles.hidden}>
+        <RepeatChips tasks={repeatTasks} />
+      </View>
       {todoTitle ? (
         <TodoOffer title={todoTitle} onAccept={() => completeWith(() => addTodo(todoTitle))} />
       ) : (
@@ -84,4 +86,8 @@ export const QuickLog = memo(function QuickLog() {
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
 });

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { isPersistentRoute, signedInRoutes } from './routes';
+
+const PRELOAD_INTERVAL_MS = 600;
+
+/** Mounts the persistent routes soon after launch, so that they open at once and work offline. */
+export function usePreloadedRoutes(navigation) {
+  useEffect(() => {
+    function preloadRoute(name) {
+      const { routes, index } = navigation.getState();
+      const route = routes.find((item) => item.name === name);
+      if (route !== routes[index]) navigation.preload(name, route.params);
+    }
+
+    const timers = signedInRoutes
+      .filter(isPersistentRoute)
+      .map(({ name }, index) => setTimeout(preloadRoute, (index + 1) * PRELOAD_INTERVAL_MS, name));
+    return () => timers.forEach((timer) => clearTimeout(timer));
+  }, [navigation]);
+}
