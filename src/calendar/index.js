@@ -7,5 +7,5 @@ export {
   shiftDate,
   shiftWeekKey,
 } from './dates';
+export { useDayOfInstant, useDeviceDate, useTimeAgo } from './relativeTime';
 export { useClockValue, useCurrentMinute } from './useClockValue';
-export { useTimeAgo } from './useTimeAgo';

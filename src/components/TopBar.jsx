@@ -47,7 +47,13 @@ export function TopBar({ title, action, onBack }) {
       </View>
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         ) : (

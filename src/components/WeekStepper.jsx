@@ -24,7 +24,13 @@ export function WeekStepper({ weekKey, onChange }) {
         label={t('weekStepper.showEarlier')}
         onPress={() => onChange(shiftWeekKey(weekKey, -1))}
       />
-      <AppText variant="detailStrong" color="secondaryText" align="center" style={styles.label}>
+      <AppText
+        variant="detailStrong"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {labelsByWeekKey[weekKey] ?? range}
       </AppText>
       <IconButton

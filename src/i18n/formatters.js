@@ -33,16 +33,22 @@ export function formatDayName(date, todayDate) {
 }
 
 /** Like `formatDayName`, for the day of `instant` in the device's zone. */
-export function formatDayOfInstant(instant, now = new Date()) {
+export function formatDayOfInstant(instant, now) {
   const date = new Date(instant);
   const relativeDayKey = RELATIVE_DAY_KEYS[differenceInCalendarDays(date, now)];
   if (relativeDayKey) return translate(relativeDayKey);
-  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  const year = date.getFullYear() === new Date(now).getFullYear() ? undefined : 'numeric';
   return date.toLocaleDateString(undefined, { weekday: 'short', ...MONTH_AND_DAY, year });
 }
 
+/** "Tomorrow, 9:00 AM", in the device's zone and locale. */
+export function formatDayAndTime(instant, now) {
+  const day = formatDayOfInstant(instant, now);
+  return translate('dayAndTime', { day, time: formatClockTime(instant) });
+}
+
 /** "Just now", "12 min ago", "3 h ago", then the day. */
-export function formatTimeAgo(instant, now = new Date()) {
+export function formatTimeAgo(instant, now) {
   const minutes = differenceInMinutes(now, instant);
   if (minutes < 1) return translate('timeAgo.now');
   if (minutes < 60) return translate('timeAgo.minutes', { minutes });

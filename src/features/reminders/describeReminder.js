@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
 import { translate } from '../../i18n';
-import { formatClockTime, formatDayOfInstant, formatMinuteCount } from '../../i18n/formatters';
+import { formatClockTime, formatDayAndTime, formatMinuteCount } from '../../i18n/formatters';
 
 function describeTiming(startsAt, fireAt) {
   const minuteCount = differenceInMinutes(startsAt, fireAt);
@@ -15,8 +15,7 @@ function describeTiming(startsAt, fireAt) {
 
 function buildTitle({ kind, dueAt }, fireAt) {
   if (!dueAt) return translate(`reminders:titles.${kind}`);
-  const day = formatDayOfInstant(dueAt, new Date(fireAt));
-  return translate('reminders:titles.dueTodo', { day, time: formatClockTime(dueAt) });
+  return translate('reminders:titles.dueTodo', { time: formatDayAndTime(dueAt, fireAt) });
 }
 
 function buildBody(reminder, fireAt, { reminderTone, partner }) {

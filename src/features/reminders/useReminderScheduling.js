@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { getDeviceDate, useCalendar, useClockValue } from '../../calendar';
+import { getDeviceDate, useCalendar, useDeviceDate } from '../../calendar';
 import { useDeviceAdapters } from '../../device';
 import { translate } from '../../i18n';
 import { useIsForeground } from '../../offline';
@@ -30,7 +30,7 @@ function registerChannelsAndActions(notifications) {
 function useEveningDates() {
   const { id: userId, eveningReminderEnabled } = useCurrentUser();
   const { query, entries } = useWeekEntries(useCalendar().currentWeekKey);
-  const todayDate = useClockValue(getDeviceDate);
+  const todayDate = useDeviceDate();
   const isLoaded = query.data !== undefined;
   return useMemo(() => {
     if (!eveningReminderEnabled) return [];

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useAllPagesQuery } from '../../api';
 import { TodosListResponse } from '../../api/generated/schemas';
-import { getDeviceDate, useClockValue } from '../../calendar';
+import { useDeviceDate } from '../../calendar';
 import { useRecordsWithQueuedWrites } from '../../offline';
 import { getPlannedDate, groupTodos } from './groupTodos';
 
@@ -17,13 +17,13 @@ export function useTodos() {
 }
 
 export function useTodoGroups(todos) {
-  const todayDate = useClockValue(getDeviceDate);
+  const todayDate = useDeviceDate();
   return useMemo(() => groupTodos(todos, todayDate), [todos, todayDate]);
 }
 
 /** The first few open to-dos that are planned for today itself. */
 export function useTodosDueToday() {
-  const todayDate = useClockValue(getDeviceDate);
+  const todayDate = useDeviceDate();
   const { today } = useTodoGroups(useTodos().todos);
   return today.filter((todo) => getPlannedDate(todo) === todayDate).slice(0, MAX_HOME_TODO_COUNT);
 }

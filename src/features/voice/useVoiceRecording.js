@@ -4,7 +4,7 @@ import { useCurrentUser } from '../../session';
 import { captureSpeech } from './captureSpeech';
 import { RecorderContext } from './RecorderProvider';
 
-export const LEVEL_COUNT = 31;
+const LEVEL_COUNT = 31;
 
 const INITIAL_PROGRESS = {
   isRecording: false,

@@ -3,9 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendar } from '../../../calendar';
-import { AppText, ScalePressable } from '../../../components';
-import { formatShortName } from '../../../i18n/formatters';
-import { useCurrentUser } from '../../../session';
+import { AppText, ScalePressable, useHasLargeText } from '../../../components';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '../../../theme';
 import { useBalanceEntries } from '../api';
 import { classifySplit, computeSplit } from '../split';
@@ -29,6 +28,7 @@ function ChipText(props) {
 function Shares({ split, name }) {
   const { t } = useTranslation('balance');
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View style={[styles.dot, { backgroundColor: colors.primary }]} />
@@ -40,9 +40,11 @@ function Shares({ split, name }) {
       <ChipText style={styles.fixedText}>
         {t('percent', { percent: split.partnerPercent })}
       </ChipText>
-      <ChipText variant="detail" color="secondaryText" style={styles.period}>
-        {t('chip.thisWeek')}
-      </ChipText>
+      {!hasLargeText && (
+        <ChipText variant="detail" color="secondaryText" style={styles.period}>
+          {t('chip.thisWeek')}
+        </ChipText>
+      )}
     </>
   );
 }
@@ -66,7 +68,7 @@ export function BalanceChip() {
   const { query, entries } = useBalanceEntries(useCalendar().currentWeekKey);
   const split = computeSplit(entries, user.id);
   const state = getChipState({ user, query, split });
-  const name = user.partner && formatShortName(user.partner.displayName);
+  const name = usePartnerName();
   const text = t(`chip.${state}`, { ...split, name });
 
   return (

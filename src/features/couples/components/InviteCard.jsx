@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDayOfInstant } from '../../../calendar';
 import {
   AppText,
   Button,
@@ -14,7 +15,6 @@ import {
   useSnackbar,
 } from '../../../components';
 import { useDeviceAdapters } from '../../../device';
-import { formatDayOfInstant } from '../../../i18n/formatters';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { useCreateInvite } from '../api';
 
@@ -42,6 +42,7 @@ function CodeTiles({ code }) {
 
 export function InviteCard({ invite: { inviteCode, inviteUrl, inviteExpiresAt } }) {
   const { t } = useTranslation('couples', { keyPrefix: 'invite' });
+  const day = useDayOfInstant(inviteExpiresAt);
   const { sharing, haptics } = useDeviceAdapters();
   const showSnackbar = useSnackbar();
   const createInvite = useCreateInvite();
@@ -78,7 +79,7 @@ export function InviteCard({ invite: { inviteCode, inviteUrl, inviteExpiresAt } 
       </ButtonRow>
       <View style={styles.expiryRow}>
         <AppText variant="caption" color="secondaryText" style={styles.expiry}>
-          {t('expiry', { day: formatDayOfInstant(inviteExpiresAt) })}
+          {t('expiry', { day })}
         </AppText>
         <Button
           variant="text"

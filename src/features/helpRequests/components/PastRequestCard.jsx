@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { getWeekKey, useCalendar } from '../../../calendar';
+import { getWeekKey, useCalendar, useDayOfInstant } from '../../../calendar';
 import { Card, IconButton, ListRow } from '../../../components';
-import { formatDayOfInstant } from '../../../i18n/formatters';
 import { usePartnerName } from '../../../session';
 import { EntryIcon, useWeekEntries } from '../../entries';
 import { ThankEntryButton } from '../../thankYous';
@@ -42,7 +41,7 @@ function FollowUpButton({ request }) {
 
 export function PastRequestCard({ request }) {
   const partnerName = usePartnerName();
-  const day = formatDayOfInstant(request.completedAt ?? request.respondedAt ?? request.createdAt);
+  const day = useDayOfInstant(request.completedAt ?? request.respondedAt ?? request.createdAt);
   return (
     <Card isList>
       <ListRow

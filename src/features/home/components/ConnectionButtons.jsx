@@ -5,7 +5,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, IconTile, ListRow } from '../../../components';
-import { useCurrentUser } from '../../../session';
+import { useCurrentUser, usePartnerName } from '../../../session';
 import { ThankYouSheet } from '../../thankYous';
 
 /** Share a feeling and Thank, or the invitation while solo. */
@@ -13,6 +13,7 @@ export function ConnectionButtons() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { partner } = useCurrentUser();
+  const partnerName = usePartnerName();
   const [isThankYouOpen, setIsThankYouOpen] = useState(false);
 
   if (!partner) {
@@ -41,7 +42,7 @@ export function ConnectionButtons() {
           variant="tonal"
           size="medium"
           icon={HandHeart}
-          label={t('thank', { name: partner.displayName })}
+          label={t('thank', { name: partnerName })}
           onPress={() => setIsThankYouOpen(true)}
         />
       </ButtonRow>

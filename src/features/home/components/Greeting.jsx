@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useClockValue } from '../../../calendar';
 import { AppText } from '../../../components';
+import { formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 
 const NARROW_SCREEN_WIDTH = 375;
@@ -21,7 +22,7 @@ export function Greeting() {
   return (
     <>
       <AppText role="heading" variant="title" numberOfLines={2}>
-        {t(`greeting.${greetingKey}`, { name: displayName })}
+        {t(`greeting.${greetingKey}`, { name: formatShortName(displayName) })}
       </AppText>
       <AppText variant="detail" color="secondaryText" numberOfLines={1}>
         {partner ? t('couple', { name: partner.displayName }) : t('solo')}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useTranslation } from 'react-i18next';
+import { useCurrentMinute } from '../../../calendar';
 import { Button, Card, IconTile, ListRow } from '../../../components';
-import { formatClockTime, formatDayOfInstant } from '../../../i18n/formatters';
+import { formatDayAndTime } from '../../../i18n/formatters';
 import { parseTodoRequest } from '../../entries';
 import { EMPTY_LOG, validateDrafts } from '../drafts';
 import { usePendingRecordings, useTranscription } from '../recordings';
@@ -17,7 +18,7 @@ function PendingRecordingRow({ recording }) {
   const { saveTasks } = useDraftTasks(drafts, recording);
   const isReady = status === 'ready';
   const canConfirm = isReady && !validateDrafts(drafts) && !parseTodoRequest(sentence);
-  const time = `${formatDayOfInstant(recording.capturedAt)}, ${formatClockTime(recording.capturedAt)}`;
+  const time = formatDayAndTime(recording.capturedAt, useCurrentMinute());
 
   function confirmRecording() {
     saveTasks();

@@ -55,6 +55,7 @@ export const QuickLog = memo(function QuickLog() {
         isLabelHidden
         placeholder={t('sentence.homePlaceholder')}
         icon={PenLine}
+        maxFontSizeMultiplier={1.6}
         value={sentence}
         onChange={changeSentence}
         onSubmitEditing={submitSentence}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Chip, HorizontalScroll } from '../../../components';
+import { AppText, Chip, HorizontalScroll, useHasLargeText } from '../../../components';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { buildRepeatFields, useLogEntries } from '../../entries';
 
@@ -12,6 +12,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 function RepeatChip({ task, onLog }) {
   const { t } = useTranslation('logging');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const lastLoggedAt = useRef(-Infinity);
   const openForm = () => navigation.navigate('LogRepeat', { task });
 
@@ -30,7 +31,7 @@ function RepeatChip({ task, onLog }) {
       onAccessibilityAction={openForm}
       onPress={logTask}
       onLongPress={openForm}
-      style={styles.chip}
+      style={!hasLargeText && styles.chip}
       trailing={
         task.minutes && (
           <AppText variant="detail" color="secondaryText">

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconTile } from '../../../components';
+import { AppText, Card, IconTile, useHasLargeText } from '../../../components';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { radii, spacing, useAppTheme } from '../../../theme';
 import { hasPhoto, MomentPhoto } from './MomentPhoto';
@@ -18,6 +18,7 @@ export function LatestMoment({ moment }) {
   const navigation = useNavigation();
   const userId = useCurrentUser().id;
   const partnerName = usePartnerName();
+  const hasLargeText = useHasLargeText();
   return (
     <Card onPress={() => navigation.navigate('AllMoments')} style={[styles.row, styles.card]}>
       {hasPhoto(moment) ? (
@@ -34,7 +35,7 @@ export function LatestMoment({ moment }) {
         </AppText>
         <MomentSyncStatus moment={moment} />
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, hasLargeText && styles.fullWidth]}>
         <AppText variant="detailStrong" color="primary">
           {t('seeAll')}
         </AppText>
@@ -46,7 +47,8 @@ export function LatestMoment({ moment }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  card: { padding: spacing.md },
+  fullWidth: { width: '100%' },
+  card: { flexWrap: 'wrap', padding: spacing.md },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.tile },
   texts: { flex: 1 },
 });

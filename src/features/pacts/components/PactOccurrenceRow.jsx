@@ -4,7 +4,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDeviceDate, shiftDate, useClockValue } from '../../../calendar';
+import { getDeviceDate, shiftDate, useDeviceDate } from '../../../calendar';
 import { Button, EnterTransition, IconTile, ListRow, MenuSheet } from '../../../components';
 import { formatClockTime } from '../../../i18n/formatters';
 import { useCurrentUser, usePartnerName } from '../../../session';
@@ -23,7 +23,7 @@ const TILES_BY_STATE = {
 /** "today 7:30 PM" or "Tue 7:30 PM", in the device's zone. */
 function useStartLabel(startsAt) {
   const { t } = useTranslation('pacts', { keyPrefix: 'occurrence' });
-  const deviceDate = useClockValue(getDeviceDate);
+  const deviceDate = useDeviceDate();
   const keysByDate = { [deviceDate]: 'today', [shiftDate(deviceDate, 1)]: 'tomorrow' };
   return t(keysByDate[getDeviceDate(startsAt)] ?? 'otherDay', {
     weekday: formatWeekday(getISODay(startsAt), 'short'),

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getWeekRange } from '../../../calendar';
+import { getWeekRange, useDayOfInstant } from '../../../calendar';
 import { AppText, Avatar, Card, ServerImage } from '../../../components';
-import { formatDayOfInstant, formatDayRange, formatShortName } from '../../../i18n/formatters';
+import { formatDayRange, formatShortName } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { radii, spacing } from '../../../theme';
 
@@ -12,6 +12,7 @@ const MIN_PHOTO_ASPECT_RATIO = 9 / 16;
 /** A moment, a gratitude note or a thank-you. */
 export function ArchivedNoteCard({ archive, record }) {
   const { t } = useTranslation('privacy');
+  const day = useDayOfInstant(record.createdAt);
   const user = useCurrentUser();
   const isOwn = record.userId === user.id;
   const authorName = isOwn ? user.displayName : archive.partnerName;
@@ -34,7 +35,7 @@ export function ArchivedNoteCard({ archive, record }) {
       <View style={styles.byline}>
         <Avatar name={authorName} isPartner={!isOwn} size={22} />
         <AppText variant="caption" color="secondaryText" style={styles.bylineText}>
-          {`${authorLabel} · ${formatDayOfInstant(record.createdAt)}`}
+          {`${authorLabel} · ${day}`}
         </AppText>
       </View>
     </Card>

@@ -20,7 +20,11 @@ function DesignOption({ design, isSelected, onPress }) {
           </View>
         )}
       </View>
-      <AppText variant="label" color={isSelected ? 'primary' : 'secondaryText'}>
+      <AppText
+        variant="label"
+        color={isSelected ? 'primary' : 'secondaryText'}
+        maxFontSizeMultiplier={1.4}
+      >
         {t(`designs.${design}`)}
       </AppText>
     </ScalePressable>

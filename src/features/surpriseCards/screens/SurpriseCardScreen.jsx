@@ -2,6 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDayOfInstant } from '../../../calendar';
 import {
   AppText,
   Button,
@@ -10,7 +11,6 @@ import {
   QueryStateView,
   ScreenLayout,
 } from '../../../components';
-import { formatDayOfInstant } from '../../../i18n/formatters';
 import { useCurrentUser } from '../../../session';
 import { spacing } from '../../../theme';
 import { useMarkSeen } from '../../unreadItems';
@@ -56,6 +56,7 @@ function SealedCardView({ card, onOpened }) {
 
 function RevealedCardView({ navigation, card, hasConfetti }) {
   const { t } = useTranslation('surpriseCards');
+  const day = useDayOfInstant(card.revealedAt);
   const { isOwn, senderName } = useCardSummary(card);
   const footer = (
     <Button
@@ -79,7 +80,7 @@ function RevealedCardView({ navigation, card, hasConfetti }) {
           </AppText>
         </CardFace>
         <AppText variant="detail" color="secondaryText" align="center">
-          {t('revealedOn', { day: formatDayOfInstant(card.revealedAt) })}
+          {t('revealedOn', { day })}
         </AppText>
       </EnterTransition>
       {hasConfetti && <ConfettiBurst />}

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useCurrentMinute } from '../../../calendar';
 import { Chip, HorizontalScroll, LabeledField } from '../../../components';
+import { formatDayAndTime } from '../../../i18n/formatters';
 import { useAppTheme } from '../../../theme';
 import { getWallClockTime, QuietHoursNotice } from '../../notifications';
-import { formatTodoTime } from '../formatTodoTime';
 import { listTimePresets } from '../timePresets';
 import { DayAndTimePrompt } from './DayAndTimePrompt';
 
@@ -30,7 +30,7 @@ export function ReminderChips({ value, onChange, error }) {
         <Chip
           isSelected
           icon={Bell}
-          label={formatTodoTime(value)}
+          label={formatDayAndTime(value, now)}
           accessibilityHint={t('editor.remindAt.clear')}
           trailing={<X size={16} color={colors.primary} />}
           onPress={() => onChange(null)}

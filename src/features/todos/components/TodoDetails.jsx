@@ -2,18 +2,19 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getDeviceDate, useClockValue } from '../../../calendar';
+import { getDeviceDate, useCurrentMinute, useDeviceDate } from '../../../calendar';
 import { AppText, SyncStatusLabel } from '../../../components';
-import { formatClockTime } from '../../../i18n/formatters';
+import { formatClockTime, formatDayAndTime } from '../../../i18n/formatters';
 import { spacing, useAppTheme } from '../../../theme';
-import { formatTodoTime } from '../formatTodoTime';
 
 /** Omits the day of `time` when it is `impliedDate`. */
 function TimeLabel({ icon: Icon, color, labelKey, time, impliedDate }) {
   const { t } = useTranslation('todos');
   const { colors } = useAppTheme();
+  const now = useCurrentMinute();
   if (!time) return null;
-  const text = getDeviceDate(time) === impliedDate ? formatClockTime(time) : formatTodoTime(time);
+  const text =
+    getDeviceDate(time) === impliedDate ? formatClockTime(time) : formatDayAndTime(time, now);
   return (
     <View role="img" aria-label={t(labelKey, { time: text })} style={styles.time}>
       <Icon size={14} color={colors[color]} />
@@ -25,7 +26,7 @@ function TimeLabel({ icon: Icon, color, labelKey, time, impliedDate }) {
 }
 
 export function TodoDetails({ todo }) {
-  const todayDate = useClockValue(getDeviceDate);
+  const todayDate = useDeviceDate();
   if (todo.done) return <SyncStatusLabel record={todo} />;
   return (
     <View style={styles.details}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCurrentMinute } from '../../../calendar';
 import { ErrorText, IconButton, IconTile, ListRow, MenuSheet } from '../../../components';
-import { formatTodoTime } from '../formatTodoTime';
+import { formatDayAndTime } from '../../../i18n/formatters';
 import { listTimePresets } from '../timePresets';
 import { DayAndTimePrompt } from './DayAndTimePrompt';
 
@@ -25,7 +25,7 @@ export function TodoTimeRow({ name, icon, tone, dueAt, value, onChange, error })
     icon: preset.icon,
     tone,
     title: t(`presets.${preset.key}`),
-    subtitle: formatTodoTime(preset.time),
+    subtitle: formatDayAndTime(preset.time, now),
     onPress: () => onChange(preset.time),
   }));
   const pickerItem = {
@@ -40,7 +40,7 @@ export function TodoTimeRow({ name, icon, tone, dueAt, value, onChange, error })
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
         title={t(`editor.${name}.label`)}
-        subtitle={value ? formatTodoTime(value) : t('editor.notSet')}
+        subtitle={value ? formatDayAndTime(value, now) : t('editor.notSet')}
         hasChevron={!value}
         onPress={openPresets}
         trailing={
