@@ -25,14 +25,14 @@ export function InviteView({ action, onEnterCode }) {
   const status = useClockValue((time) => getInviteStatus(couple, time));
   const isOpen = status === 'open';
 
-  function shareInvite() {
-    sharing.shareText(t('shareMessage', { url: couple.inviteUrl, code: couple.inviteCode }));
+  function shareInvite({ inviteUrl, inviteCode }) {
+    sharing.shareText(t('shareMessage', { url: inviteUrl, code: inviteCode }));
   }
 
   const footer = (
     <>
       {isOpen ? (
-        <Button icon={Share} label={t('share')} onPress={shareInvite} />
+        <Button icon={Share} label={t('share')} onPress={() => shareInvite(couple)} />
       ) : (
         <Button
           icon={UserPlus}

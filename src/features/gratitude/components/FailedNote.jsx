@@ -33,9 +33,9 @@ export function FailedNote({ note, storedNote }) {
   const { todayDate } = useCalendar();
   const { addNote, discardNote } = useGratitudeWrites();
 
-  function replaceStoredNote() {
+  function replaceNote(replacesId) {
     discardNote(note);
-    addNote({ text: note.text, createdAt: note.createdAt, replacesId: storedNote.id });
+    addNote({ text: note.text, createdAt: note.createdAt, replacesId });
   }
 
   if (note.syncErrorCode !== 'gratitude_conflict' || !storedNote) {
@@ -56,7 +56,11 @@ export function FailedNote({ note, storedNote }) {
       <AppText variant="detail" color="secondaryText">
         {t('conflict.message', { day: formatDayName(note.date, todayDate) })}
       </AppText>
-      <NoteVersion label={t('conflict.thisDevice')} text={note.text} onKeep={replaceStoredNote} />
+      <NoteVersion
+        label={t('conflict.thisDevice')}
+        text={note.text}
+        onKeep={() => replaceNote(storedNote.id)}
+      />
       <NoteVersion
         label={t('conflict.otherDevice')}
         text={storedNote.text}
