@@ -10,6 +10,8 @@ from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
 
+from evenkeel.core.after_response import run_after_response
+
 PUBLISH_TIMEOUT_SECONDS = 0.25
 
 logger = logging.getLogger(__name__)
@@ -24,7 +26,12 @@ def publish_event(*, resource: str, record_id: UUID | str, user_ids: Iterable[UU
 def send_to_sockets(*, message: dict[str, str], user_ids: Iterable[UUID]) -> None:
     """After commit, pass `message` to the consumer method that its `type` names."""
     groups = {get_group_name(user_id) for user_id in user_ids}
-    transaction.on_commit(lambda: async_to_sync(_send_to_groups)(groups, message))
+
+    def send_message() -> None:
+        async_to_sync(_send_to_groups)(groups, message)
+
+    # A slow Redis must neither delay the response nor keep its database connection in use.
+    transaction.on_commit(lambda: run_after_response(send_message))
 
 
 def get_group_name(user_id: UUID) -> str:
@@ -37,5 +44,5 @@ async def _send_to_groups(groups: set[str], message: dict[str, str]) -> None:
         async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
             for group in groups:
                 await layer.group_send(group, message)
-    except Exception as error:  # The write is committed, so its request must succeed.
+    except Exception as error:  # The write is committed, so its caller must not fail.
         logger.warning("Publishing %s failed: %s", message["type"], type(error).__name__)

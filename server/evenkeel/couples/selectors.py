@@ -4,12 +4,15 @@ from typing import TypeVar
 from uuid import UUID
 
 from django.db.models import Model, Q, QuerySet
+from django.shortcuts import get_object_or_404
+from rest_framework.exceptions import NotFound
 
 from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
-from evenkeel.couples.models import Couple
+from evenkeel.couples.models import Couple, CoupleRecord
 
 Record = TypeVar("Record", bound=Model)
+Authored = TypeVar("Authored", bound=CoupleRecord)
 
 
 class CoupleEndedError(DomainError):
@@ -22,6 +25,15 @@ def list_couple_records(model: type[Record], *, viewer: User) -> QuerySet[Record
     couple = viewer.active_couple
     records = model._default_manager
     return records.filter(couple=couple) if couple else records.none()
+
+
+def get_couple_record(model: type[Authored], *, viewer: User, **conditions: object) -> Authored:
+    """Return a record of the active couple, or answer 404. Its `couple` costs no query."""
+    if viewer.active_couple is None:
+        raise NotFound
+    record = get_object_or_404(model, couple=viewer.active_couple, **conditions)
+    record.couple = viewer.active_couple
+    return record
 
 
 def list_couples(*, user: User) -> QuerySet[Couple]:

@@ -4,16 +4,14 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
 
 from evenkeel.accounts.models import User
 from evenkeel.core.errors import DomainError
 from evenkeel.core.events import publish_event
 from evenkeel.core.records import find_repeated_create
 from evenkeel.couples.models import Couple
-from evenkeel.couples.selectors import CoupleEndedError, lock_active_couple
+from evenkeel.couples.selectors import CoupleEndedError, get_couple_record, lock_active_couple
 from evenkeel.entries.models import EntrySource, TagSource
 from evenkeel.entries.services import delete_entry, insert_entry
 from evenkeel.entries.suggestions import suggest_locally
@@ -45,15 +43,15 @@ def create_request(
     phrase = parse_task(task).phrase
     suggestion = suggest_locally(user=user, title=phrase or task)
     couple = lock_active_couple(user=user, couple_id=couple_id)
-    if (partner := user.partner) is None:
+    if (partner_id := user.partner_id) is None:
         raise CoupleEndedError
 
     request = HelpRequest(
         id=id,
         couple=couple,
         user=user,
-        from_user=partner if is_offer else user,
-        to_user=user if is_offer else partner,
+        from_user_id=partner_id if is_offer else user.id,
+        to_user_id=user.id if is_offer else partner_id,
         task=task,
         phrase=phrase,
         minutes=minutes,
@@ -62,7 +60,7 @@ def create_request(
         icon=suggestion.icon,
         window=window,
         expires_at=compute_expiry(window=window, now=datetime.now(couple.zone)),
-        was_reachable_by_push=is_reachable_by_push(partner),
+        was_reachable_by_push=is_reachable_by_push(partner_id),
     )
     if is_offer:
         _mark_accepted(request)
@@ -173,12 +171,9 @@ def close_open_requests(*, couple: Couple) -> None:
 
 def _lock_request(user: User, **conditions: UUID | User) -> HelpRequest:
     """Lock the user's couple and return its request that meets `conditions`, or answer 404."""
-    if user.active_couple is None:
-        raise NotFound
-    couple = lock_active_couple(user=user, couple_id=user.active_couple.id)
-    request = get_object_or_404(HelpRequest, couple=couple, **conditions)
-    request.couple = couple
-    return request
+    if couple := user.active_couple:
+        lock_active_couple(user=user, couple_id=couple.id)
+    return get_couple_record(HelpRequest, viewer=user, **conditions)
 
 
 def _require_open(request: HelpRequest) -> None:

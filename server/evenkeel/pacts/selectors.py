@@ -3,12 +3,11 @@ from datetime import date
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.shortcuts import get_object_or_404
 
 from evenkeel.accounts.models import User
 from evenkeel.ai.tagging import Area
 from evenkeel.couples.models import Couple
-from evenkeel.couples.selectors import list_couple_records
+from evenkeel.couples.selectors import get_couple_record, list_couple_records
 from evenkeel.pacts.models import Pact, PactCompletion, PactStatus
 
 LISTED_STATUSES = [status for status in PactStatus if status != PactStatus.ENDED]
@@ -27,8 +26,7 @@ def list_pacts(*, viewer: User) -> QuerySet[Pact]:
 
 def get_pact(*, viewer: User, pact_id: UUID) -> Pact:
     """Return a pact of the viewer's active couple, also an ended one. Any other id is a 404."""
-    pacts = list_couple_records(Pact, viewer=viewer).select_related("couple")
-    return get_object_or_404(pacts, id=pact_id)
+    return get_couple_record(Pact, viewer=viewer, id=pact_id)
 
 
 def list_kept_pacts(*, couple: Couple, start: date, end: date) -> list[KeptPact]:

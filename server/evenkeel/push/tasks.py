@@ -60,7 +60,7 @@ def _send_push(push: PendingPush) -> None:
     gateway = get_push_gateway()
     notification = PushNotification(
         user_id=push.recipient_id,
-        devices=list_push_devices(push.recipient),
+        devices=list_push_devices(push.recipient_id),
         title=(push.sender.display_name or "Your partner") if push.sender else "Evenkeel",
         body=push.body,
         data={"kind": push.kind, "itemId": str(push.item_id)},

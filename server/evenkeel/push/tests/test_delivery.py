@@ -50,13 +50,13 @@ def test_token_is_registered_with_the_gateway(partner, pushes):
 
 def test_token_moves_to_the_phones_next_user(partner, solo, solo_client, pushes):
     solo_client.put("/me/push-token", PARTNER_DEVICE)
-    assert (is_reachable_by_push(partner), is_reachable_by_push(solo)) == (False, True)
+    assert (is_reachable_by_push(partner.id), is_reachable_by_push(solo.id)) == (False, True)
 
 
 def test_nobody_is_reachable_without_a_gateway(partner, pushes, settings):
     settings.PUSH_GATEWAY = ""
     get_push_gateway.cache_clear()
-    assert not is_reachable_by_push(partner)
+    assert not is_reachable_by_push(partner.id)
 
 
 def test_push_waits_for_the_end_of_quiet_hours(overnight_push, pushes):
