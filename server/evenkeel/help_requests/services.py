@@ -11,7 +11,12 @@ from evenkeel.core.errors import DomainError
 from evenkeel.core.events import publish_event
 from evenkeel.core.records import find_repeated_create
 from evenkeel.couples.models import Couple
-from evenkeel.couples.selectors import CoupleEndedError, get_couple_record, lock_active_couple
+from evenkeel.couples.selectors import (
+    CoupleEndedError,
+    get_couple_record,
+    lock_active_couple,
+    lock_couple_if_paired,
+)
 from evenkeel.entries.models import EntrySource, TagSource
 from evenkeel.entries.services import delete_entry, insert_entry
 from evenkeel.entries.suggestions import suggest_locally
@@ -171,8 +176,7 @@ def close_open_requests(*, couple: Couple) -> None:
 
 def _lock_request(user: User, **conditions: UUID | User) -> HelpRequest:
     """Lock the user's couple and return its request that meets `conditions`, or answer 404."""
-    if couple := user.active_couple:
-        lock_active_couple(user=user, couple_id=couple.id)
+    lock_couple_if_paired(user=user)
     return get_couple_record(HelpRequest, viewer=user, **conditions)
 
 
