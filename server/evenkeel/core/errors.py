@@ -1,5 +1,6 @@
 """The API's one error shape: `{type, errors: [{code, detail, attr}]}`."""
 
+from django.core.exceptions import RequestDataTooBig, TooManyFieldsSent, TooManyFilesSent
 from django.db import OperationalError
 from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.formatter import ExceptionFormatter
@@ -25,6 +26,8 @@ class ErrorHandler(ExceptionHandler):
         if isinstance(exc, OperationalError):
             replace_broken_connections()
             return DomainError("database_unavailable", "Repeat the request later.", status=503)
+        if isinstance(exc, RequestDataTooBig | TooManyFieldsSent | TooManyFilesSent):
+            return DomainError("body_too_large", "The request has too much data.", status=400)
         return super().convert_known_exceptions(exc)
 
 

@@ -1,5 +1,6 @@
 import asyncio
 from base64 import b64encode
+from io import BytesIO
 from unittest.mock import AsyncMock
 
 import pytest
@@ -27,6 +28,7 @@ def test_accept_header_is_ignored(owner_client):
         pytest.param("[]", "invalid", id="not an object"),
         pytest.param("[" * 5000 + "]" * 5000, "parse_error", id="deeply nested"),
         pytest.param(" " * 70_000, "body_too_large", id="oversized"),
+        pytest.param(" " * 3_000_000, "body_too_large", id="over Django's own limit"),
         pytest.param('{"city": "\\ud800"}', "surrogate_characters_not_allowed", id="surrogate"),
         pytest.param('{"budget": "\\ud800"}', "invalid_choice", id="surrogate quoted in the error"),
     ],
@@ -34,6 +36,18 @@ def test_accept_header_is_ignored(owner_client):
 def test_bad_body_is_refused(owner_client, body, expected_code):
     response = owner_client.patch("/me", body, content_type="application/json")
     assert get_error(response) == (400, expected_code)
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        pytest.param({"text": "a" * 3_000_000}, id="long field"),
+        pytest.param({"text": ["a"] * 1001}, id="many fields"),
+        pytest.param({"photo": [BytesIO() for _ in range(101)]}, id="many files"),
+    ],
+)
+def test_oversized_form_is_refused(owner_client, fields):
+    assert get_error(owner_client.post("/moments", fields, "multipart")) == (400, "body_too_large")
 
 
 @pytest.mark.parametrize(
