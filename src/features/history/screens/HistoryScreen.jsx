@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import {
@@ -32,9 +32,11 @@ export function HistoryScreen({ navigation, route }) {
     () => buildHistoryRows(filterEntries(entries, { userId, area, tag })),
     [entries, userId, area, tag],
   );
-  // While hidden, the list must not delay Home's response to a new entry.
-  const deferredRows = useDeferredValue(rows);
-  const records = useIsScreenFocused() ? rows : deferredRows;
+  // A hidden list keeps its rows, so that it does not delay Home's response to a new entry.
+  // useDeferredValue would crash FlashList, which changes its layouts in an interrupted render.
+  const [records, setRecords] = useState(rows);
+  const acceptsRows = useIsScreenFocused() || records.length === 0;
+  if (acceptsRows && records !== rows) setRecords(rows);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
