@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../api';
 import { UnreadItemsListResponse } from '../../api/generated/schemas';
-import { useIsScreenVisible, useIsScreenFocused } from '../../components';
+import { useIsScreenVisible } from '../../components';
 import { useIsOnline } from '../../offline';
 import { UNREAD_KINDS } from './kinds';
 
@@ -22,15 +22,13 @@ export function useUnreadDestinations() {
   );
 }
 
-/** The ids of the `kind` records that were unread at any time since the screen gained focus. */
+/** The ids of the `kind` records that were unread at any time since the caller mounted. */
 export function useRetainedUnreadIds(kind) {
-  const isFocused = useIsScreenFocused();
   const [itemIds, setItemIds] = useState([]);
   const newItemIds = useUnreadItems()
     .filter((item) => item.kind === kind && !itemIds.includes(item.itemId))
     .map((item) => item.itemId);
-  if (isFocused && newItemIds.length > 0) setItemIds([...newItemIds, ...itemIds]);
-  if (!isFocused && itemIds.length > 0) setItemIds([]);
+  if (newItemIds.length > 0) setItemIds([...newItemIds, ...itemIds]);
   return itemIds;
 }
 

@@ -1,5 +1,5 @@
 import Handshake from 'lucide-react-native/icons/handshake';
-import { Notice } from '../../../components';
+import { Notice, useIsScreenFocused } from '../../../components';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { useMarkSeen, useRetainedUnreadIds } from '../../unreadItems';
 import { usePact } from '../api';
@@ -14,10 +14,14 @@ function UpdateNotice({ pactId }) {
   return <Notice icon={Handshake} tone="partner" message={message} />;
 }
 
-/** Marks the pacts' unread items as seen, and shows each update until the screen is left. */
-export function PactUpdates() {
+function UpdateNotices() {
   const pactIds = useRetainedUnreadIds('pact_update');
   useMarkSeen({ kinds: ['pact_proposal', 'pact_update', 'pact_skip'] });
 
   return pactIds.map((pactId) => <UpdateNotice key={pactId} pactId={pactId} />);
+}
+
+/** Marks the pacts' unread items as seen, and shows each update until the screen is left. */
+export function PactUpdates() {
+  return useIsScreenFocused() && <UpdateNotices />;
 }
