@@ -40,7 +40,6 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  experiments: { reactCompiler: true },
   ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
   android: {
     package: APPLICATION_ID,
