@@ -15,6 +15,7 @@ test('date ideas', async ({ openApp }) => {
   await captureScreen(page, 'dateIdeas');
   await findButton(page, /^Change budget/).click();
   await captureScreen(page, 'dateIdeas-preferences');
+  await findButton(page, 'Back').click();
   await findButton(page, 'Saved ideas').click();
   await expect(findButton(page, /from saved$/).first()).toBeVisible();
   await captureScreen(page, 'dateIdeas-saved');

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useScreen } from '../components/ScreenContext';
 import { SNACKBAR_DURATION_MS, useSnackbar } from '../components/SnackbarContext';
 import { applyOperations } from './applyOperations';
 import { isUnsynced } from './operations';
@@ -52,15 +53,30 @@ export function useQueuedWrites(resource) {
   }, [queue, resource, showSnackbar]);
 }
 
+function useResourceOperations(resource) {
+  const { store } = use(WriteQueueContext);
+  const { getIsFocused } = useScreen();
+  const selectOperations = useShallow((state) =>
+    state.operations.filter((item) => item.resource === resource),
+  );
+  const subscribe = useCallback(
+    (onChange) =>
+      store.subscribe(() => {
+        if (getIsFocused()) onChange();
+        // A hidden screen renders after the next frame, so that it does not delay the visible one.
+        else requestAnimationFrame(() => setTimeout(onChange));
+      }),
+    [store, getIsFocused],
+  );
+  return useSyncExternalStore(subscribe, () => selectOperations(store.getState()));
+}
+
 /**
  * The array in `query.data` with the queued writes to `resource` applied. The result includes
  * queued records that do not match the query's parameters, so the caller filters and sorts it.
  */
 export function useRecordsWithQueuedWrites(resource, { data, dataUpdatedAt }) {
-  const operations = useStore(
-    use(WriteQueueContext).store,
-    useShallow((state) => state.operations.filter((item) => item.resource === resource)),
-  );
+  const operations = useResourceOperations(resource);
   return useMemo(
     () => applyOperations({ records: data ?? [], fetchedAt: dataUpdatedAt, operations }),
     [data, dataUpdatedAt, operations],

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../api';
 import { UnreadItemsListResponse } from '../../api/generated/schemas';
-import { useIsScreenVisible } from '../../components';
-import { useIsOnline } from '../../offline';
+import { useIsScreenFocused } from '../../components';
+import { useIsForeground, useIsOnline } from '../../offline';
 import { UNREAD_KINDS } from './kinds';
 
 const NO_ITEMS = [];
@@ -34,8 +35,8 @@ export function useRetainedUnreadIds(kind) {
 
 /** While the screen is visible, marks the record `itemId`, or every item of `kinds`, as seen. */
 export function useMarkSeen({ itemId, kinds = [] }) {
-  const isVisible = useIsScreenVisible();
-  const canMark = useIsOnline() && isVisible;
+  const isForeground = useIsForeground();
+  const canMark = useIsOnline() && isForeground;
   const joinedItemIds = useUnreadItems()
     .filter((item) => item.itemId === itemId || kinds.includes(item.kind))
     .map((item) => item.itemId)
@@ -46,7 +47,9 @@ export function useMarkSeen({ itemId, kinds = [] }) {
     showsErrors: false,
   });
 
-  useEffect(() => {
-    if (canMark && joinedItemIds) markSeen({ itemIds: joinedItemIds.split(',') });
-  }, [canMark, joinedItemIds, markSeen]);
+  useFocusEffect(
+    useCallback(() => {
+      if (canMark && joinedItemIds) markSeen({ itemIds: joinedItemIds.split(',') });
+    }, [canMark, joinedItemIds, markSeen]),
+  );
 }

@@ -1,5 +1,4 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import {
@@ -23,12 +22,6 @@ function SoloBalance({ entries }) {
   return <SoloPrompt title={t('solo')} message={message} />;
 }
 
-/** This tab stays mounted, and its rendering must not delay Home's response to a new entry. */
-function DeferredWeekBalance(props) {
-  const { entries, weekKey } = useDeferredValue(props);
-  return <WeekBalance entries={entries} weekKey={weekKey} />;
-}
-
 /** Takes the optional route parameter `weekKey`. */
 export function BalanceScreen({ navigation, route }) {
   const { t } = useTranslation('balance');
@@ -50,7 +43,7 @@ export function BalanceScreen({ navigation, route }) {
             onChange={(value) => navigation.setParams({ weekKey: value })}
           />
           <QueryStateView query={query}>
-            <DeferredWeekBalance entries={entries} weekKey={weekKey} />
+            <WeekBalance entries={entries} weekKey={weekKey} />
           </QueryStateView>
         </>
       ) : (

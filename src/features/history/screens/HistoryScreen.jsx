@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import {
@@ -6,7 +6,6 @@ import {
   OfflineNotice,
   RecordList,
   ScreenLayout,
-  useIsScreenFocused,
   WeekStepper,
 } from '../../../components';
 import { useWeekEntries } from '../../entries';
@@ -19,28 +18,15 @@ import { useEntryActions } from '../useEntryActions';
 
 const NO_FILTERS = { userId: undefined, area: undefined, tag: undefined };
 
-/** Takes the optional route parameters `weekKey`, `userId`, `area` and `tag`. */
-export function HistoryScreen({ navigation, route }) {
+const WeekHistory = memo(function WeekHistory({ navigation, listRef, weekKey, userId, area, tag }) {
   const { t } = useTranslation('history');
-  const { currentWeekKey } = useCalendar();
-  const { weekKey = currentWeekKey, userId, area, tag } = route.params ?? {};
   const { query, entries } = useWeekEntries(weekKey);
-  const listRef = useRef(null);
   const getEntryActions = useEntryActions();
   const [menu, setMenu] = useState({ isOpen: false, items: [] });
   const rows = useMemo(
     () => buildHistoryRows(filterEntries(entries, { userId, area, tag })),
     [entries, userId, area, tag],
   );
-  // A hidden list keeps its rows, so that it does not delay Home's response to a new entry.
-  // useDeferredValue would crash FlashList, which changes its layouts in an interrupted render.
-  const [records, setRecords] = useState(rows);
-  const acceptsRows = useIsScreenFocused() || records.length === 0;
-  if (acceptsRows && records !== rows) setRecords(rows);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [route.params]);
 
   function renderRow({ id, type, ...row }) {
     if (type === 'day') return <DayHeading {...row} />;
@@ -54,7 +40,7 @@ export function HistoryScreen({ navigation, route }) {
     <ScreenLayout title={t('title')} isScrollable={false}>
       <RecordList
         query={query}
-        records={records}
+        records={rows}
         ref={listRef}
         renderRecord={renderRow}
         getItemType={(row) => row.type}
@@ -79,4 +65,17 @@ export function HistoryScreen({ navigation, route }) {
       <MenuSheet {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />
     </ScreenLayout>
   );
+});
+
+/** Takes the optional route parameters `weekKey`, `userId`, `area` and `tag`. */
+export function HistoryScreen({ navigation, route }) {
+  const { currentWeekKey } = useCalendar();
+  const { weekKey = currentWeekKey, ...filters } = route.params ?? {};
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [route.params]);
+
+  return <WeekHistory {...filters} navigation={navigation} listRef={listRef} weekKey={weekKey} />;
 }

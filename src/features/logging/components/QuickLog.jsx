@@ -12,7 +12,6 @@ import { parseTodoRequest } from '../../entries';
 import { useAddTodo } from '../../todos';
 import { EMPTY_LOG, parseDrafts, TYPED_LOG_KEY, validateDrafts } from '../drafts';
 import { useDraftTasks } from '../useDraftTasks';
-import { useRepeatTasks } from '../useRepeatTasks';
 import { LogButton } from './LogButton';
 import { RepeatChips } from './RepeatChips';
 import { TaskSummaryRow } from './TaskSummaryRow';
@@ -25,7 +24,6 @@ export const QuickLog = memo(function QuickLog() {
   const { todayDate } = useCalendar();
   const [{ sentence, drafts }, setLog] = useAccountValue(TYPED_LOG_KEY, EMPTY_LOG);
   const { tasks, saveTasks } = useDraftTasks(drafts);
-  const repeatTasks = useRepeatTasks();
   const addTodo = useAddTodo();
   const todoTitle = parseTodoRequest(sentence);
   const needsReview = drafts.length > 1 || Boolean(todoTitle || validateDrafts(drafts));
@@ -72,7 +70,7 @@ export const QuickLog = memo(function QuickLog() {
         }
       />
       <View style={tasks.length > 0 && styles.hidden}>
-        <RepeatChips tasks={repeatTasks} />
+        <RepeatChips />
       </View>
       {todoTitle ? (
         <TodoOffer title={todoTitle} onAccept={() => completeWith(() => addTodo(todoTitle))} />

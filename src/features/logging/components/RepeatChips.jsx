@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Chip, HorizontalScroll, useHasLargeText } from '../../../components';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { buildRepeatFields, useLogEntries } from '../../entries';
+import { useRepeatTasks } from '../useRepeatTasks';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
@@ -43,7 +44,7 @@ function RepeatChip({ task, onLog }) {
   );
 }
 
-export const RepeatChips = memo(function RepeatChips({ tasks }) {
+const RepeatChipRow = memo(function RepeatChipRow({ tasks }) {
   const logEntries = useLogEntries();
   return (
     <HorizontalScroll style={styles.row}>
@@ -53,6 +54,10 @@ export const RepeatChips = memo(function RepeatChips({ tasks }) {
     </HorizontalScroll>
   );
 });
+
+export function RepeatChips() {
+  return <RepeatChipRow tasks={useRepeatTasks()} />;
+}
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, marginVertical: -2 },
