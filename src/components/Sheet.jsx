@@ -41,7 +41,11 @@ function SheetPanel({ isOpen, title, onClose, children }) {
     <Animated.View
       role="dialog"
       aria-label={title}
-      style={[styles.panel, { backgroundColor: colors.background }, offsetStyle]}
+      style={[
+        styles.panel,
+        { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` },
+        offsetStyle,
+      ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>

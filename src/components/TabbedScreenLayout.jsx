@@ -40,6 +40,7 @@ function TabStrip({ tabs, selectedKey, onSelect }) {
             trailing={hasUnread && <UnreadDot />}
             onLayout={(event) => storeTabCenter(key, event.nativeEvent.layout)}
             onPress={() => onSelect(key)}
+            style={styles.tab}
           />
         ))}
       </View>
@@ -83,5 +84,6 @@ export function TabbedScreenLayout({ componentsByTab, unreadTabs, ...layoutProps
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: 0, marginBottom: spacing.sm },
-  tabs: { flexDirection: 'row', gap: spacing.sm },
+  tabs: { flexDirection: 'row', gap: 6 },
+  tab: { paddingHorizontal: spacing.md },
 });

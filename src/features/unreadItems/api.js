@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../api';
 import { UnreadItemsListResponse } from '../../api/generated/schemas';
-import { useIsScreenFocused } from '../../components';
 import { useIsForeground, useIsOnline } from '../../offline';
 import { UNREAD_KINDS } from './kinds';
 

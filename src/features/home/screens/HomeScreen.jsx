@@ -17,8 +17,8 @@ export function HomeScreen() {
       <PendingRecordings />
       <UnsyncedEntries />
       <UnreadSection />
-      <TodayCard />
       <ConnectionButtons />
+      <TodayCard />
     </ScreenLayout>
   );
 }
