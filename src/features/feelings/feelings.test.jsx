@@ -145,7 +145,8 @@ test('a reply that fails to send keeps its text', async () => {
   const feeling = buildFeeling();
   const { server } = await renderTimeline([feeling]);
   server.setHandler('put', `/feelings/${feeling.id}/reply`, () => buildErrorResponse(500, 'error'));
-  await pressTexts('Sam is feeling tired', 'Write your own');
+  await pressTexts('Sam is feeling tired');
+  fireEvent.press(await screen.findByLabelText('Write your own'));
   fireEvent.changeText(await screen.findByLabelText('Your reply'), 'Home by six');
 
   await pressTexts('Send reply');
