@@ -12,6 +12,7 @@ export const system = {
       appearance === 'system' ? 'light dark' : appearance;
   },
 
-  // A browser has no back key.
+  // A browser has no back key, and records while the display sleeps.
+  keepScreenAwake: () => () => {},
   interceptBackKey: () => () => {},
 };

@@ -49,6 +49,11 @@ export function createFakeAdapters() {
     dateTimePicker: { openDialog: jest.fn() },
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playSuccess: jest.fn() },
     sharing: { copyText: jest.fn(), shareText: jest.fn(), shareFile: jest.fn() },
-    system: { openSettings: jest.fn(), setAppearance: jest.fn(), interceptBackKey: jest.fn() },
+    system: {
+      openSettings: jest.fn(),
+      setAppearance: jest.fn(),
+      interceptBackKey: jest.fn(),
+      keepScreenAwake: jest.fn(),
+    },
   };
 }

@@ -15,7 +15,7 @@ const INITIAL_PROGRESS = {
 /** Records from mount until `stopRecording` or unmount. See VoiceRecorder for the callbacks. */
 export function useVoiceRecording({ onRecorded, onAbandoned, onUnavailable }) {
   const recorder = use(RecorderContext);
-  const { microphone, files } = useDeviceAdapters();
+  const { microphone, files, system } = useDeviceAdapters();
   const userId = useCurrentUser().id;
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const stopController = useRef(null);
@@ -50,6 +50,8 @@ export function useVoiceRecording({ onRecorded, onAbandoned, onUnavailable }) {
       stop.abort();
     };
   }, []);
+
+  useEffect(() => system.keepScreenAwake(), [system]);
 
   return { ...progress, stopRecording: () => stopController.current.abort() };
 }
