@@ -18,7 +18,8 @@ import { parseEntryText } from '../entries';
  * @property {string} [tag]
  * @property {string} [date]
  * @property {boolean} [isTitleHidden]
- * @property {object} [edits] The fields set in the form, which outlast changes to the sentence.
+ * @property {object} [stated] The fields that the sentence gave.
+ * @property {object} [edits] The fields set in the form.
  */
 
 export const TYPED_LOG_KEY = 'logging.typedLog';
@@ -27,17 +28,21 @@ export const EMPTY_LOG = { sentence: '', drafts: [] };
 const DraftSchema = EntriesCreateBody.pick({ title: true, minutes: true });
 const HOUR_DURATION_MS = 60 * 60 * 1000;
 
+/** An edit in `previousDrafts` is kept unless the sentence now states that field differently. */
 export function parseDrafts({ sentence, captureDate, previousDrafts = [] }) {
   return parseEntryText(sentence, { now: parseISO(captureDate) }).map((task, index) => {
-    const { id = randomUUID(), edits } = previousDrafts[index] ?? {};
-    return {
-      ...edits,
-      id,
-      edits,
+    const previous = previousDrafts[index] ?? { id: randomUUID() };
+    const stated = {
       title: task.title,
-      ...(task.minutes !== null && { minutes: task.minutes }),
-      ...(task.daysAgo > 0 && { date: shiftDate(captureDate, -task.daysAgo) }),
+      minutes: task.minutes ?? undefined,
+      date: task.daysAgo > 0 ? shiftDate(captureDate, -task.daysAgo) : undefined,
     };
+    const edits = Object.fromEntries(
+      Object.entries(previous.edits ?? {}).filter(
+        ([name]) => stated[name] === previous.stated[name],
+      ),
+    );
+    return { ...stated, ...edits, id: previous.id, stated, edits };
   });
 }
 

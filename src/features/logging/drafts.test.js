@@ -21,6 +21,15 @@ test('an edited field outlasts a change to the sentence', () => {
   expect(drafts).toMatchObject([{ title: 'Bought a gift', isTitleHidden: true }]);
 });
 
+test.each([
+  ['cooked dinner for 40 min', 50],
+  ['cooked for 45 min', 45],
+])('after editing 40 minutes to 50, the sentence "%s" gives %i', (sentence, expectedMinutes) => {
+  const [draft] = parseDrafts({ sentence: 'cooked for 40 min', captureDate });
+  const previousDrafts = [editDraft(draft, { minutes: 50 })];
+  expect(parseDrafts({ sentence, captureDate, previousDrafts })[0].minutes).toBe(expectedMinutes);
+});
+
 test('merging joins the titles and adds the stated minutes', () => {
   const drafts = [
     { title: 'Cooked', minutes: 20 },
