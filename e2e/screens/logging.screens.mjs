@@ -44,6 +44,8 @@ test('navigation', async ({ openApp }) => {
   const page = await openApp((await createDemoCouple()).alex);
   await selectTab(page, 'Add');
   await captureScreen(page, 'navigation-add-sheet');
+  await findButton(page, 'Log Something you did').click();
+  await captureScreen(page, 'log-empty');
   await findButton(page, 'Close').click();
   await findButton(page, 'Open menu').click();
   await captureScreen(page, 'navigation-drawer');
@@ -79,7 +81,7 @@ test('voice', async ({ openApp }) => {
   await findButton(page, 'Stop recording').click();
   await expect(findText(page, 'That’s three things')).toBeVisible();
   await captureScreen(page, 'log-review');
-  await findButton(page, /dinner/)
+  await findButton(page, /laundry/)
     .first()
     .click();
   await captureScreen(page, 'log-review-editing');

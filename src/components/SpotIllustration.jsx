@@ -2,10 +2,13 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { illustrationColors, useAppTheme } from '../theme';
 import { SparkleShape } from './shapes';
+import { useIsShortScreen } from './screenSize';
 
 /** The backdrop of an empty state's picture. `children` are SVG shapes on a 200 × 150 canvas. */
-export function SpotIllustration({ tone = 'primary', width = 200, children }) {
+export function SpotIllustration({ tone = 'primary', width: requestedWidth, children }) {
   const { colors } = useAppTheme();
+  const defaultWidth = useIsShortScreen() ? 148 : 200;
+  const width = requestedWidth ?? defaultWidth;
   return (
     <View aria-hidden>
       <Svg width={width} height={width * 0.75} viewBox="0 0 200 150">

@@ -5,9 +5,9 @@ import { SpotIllustration } from './SpotIllustration';
 
 const FACE_STROKE = { ...ROUND_STROKE, stroke: fills.ink, strokeWidth: 2.5 };
 
-export function CoupleIllustration() {
+export function CoupleIllustration({ width }) {
   return (
-    <SpotIllustration>
+    <SpotIllustration width={width}>
       <Path d="M54 128V104A26 26 0 0 1 106 104V128Z" fill={fills.lavender} />
       <Circle cx="80" cy="56" r="19" fill={fills.lavender} />
       <Path d="M98 128V108A24 24 0 0 1 146 108V128Z" fill={fills.peach} />

@@ -86,6 +86,16 @@ test('a double tap on Save creates one entry', async () => {
   expect(server.listRecords('entries')).toHaveLength(1);
 });
 
+test('a removed task returns with Undo', async () => {
+  await renderLoggingApp('log');
+  await typeSentence('mowed the lawn and paid the rent');
+  await pressControl('Remove Mowed the lawn');
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(await screen.findByText('That’s two things')).toBeOnTheScreen();
+});
+
 test('an interrupted recording is transcribed', async () => {
   const { adapters } = await renderLoggingApp();
   await pressControl('Log by voice');

@@ -52,7 +52,9 @@ const WeekHistory = memo(function WeekHistory({ navigation, listRef, weekKey, us
               onChange={(value) => navigation.setParams({ weekKey: value })}
             />
             <OfflineNotice />
-            <HistoryFilters filters={{ userId, area, tag }} onChange={navigation.setParams} />
+            {entries.length > 0 && (
+              <HistoryFilters filters={{ userId, area, tag }} onChange={navigation.setParams} />
+            )}
           </>
         }
         emptyView={

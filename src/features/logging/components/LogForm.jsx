@@ -10,6 +10,7 @@ import { parseDrafts, validateDrafts } from '../drafts';
 import { useDraftTasks } from '../useDraftTasks';
 import { TaskList } from './TaskList';
 import { TodoOffer } from './TodoOffer';
+import { UsualTasks } from './UsualTasks';
 
 /**
  * The screen that reviews and saves `initialLog` (`{ sentence, drafts }`). `onChange(log)` lets the
@@ -88,6 +89,7 @@ export function LogForm({
       {Boolean(todoTitle) && (
         <TodoOffer title={todoTitle} onAccept={() => completeWith(() => addTodo(todoTitle))} />
       )}
+      {count === 0 && <UsualTasks onSelect={changeSentence} />}
       <TaskList
         drafts={drafts}
         tasks={tasks}

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { Card } from '../../../components';
+import { useTranslation } from 'react-i18next';
+import { Card, useSnackbar } from '../../../components';
 import { useAppTheme } from '../../../theme';
 import { editDraft, mergeWithPrevious } from '../drafts';
 import { TaskEditor } from './TaskEditor';
@@ -11,7 +12,9 @@ const MAX_TASK_COUNT_WITH_OPEN_EDITOR = 3;
 
 /** One card per task. The selected card and any invalid one are open for editing. */
 export function TaskList({ drafts, tasks, errorsById, onChange }) {
+  const { t } = useTranslation('logging');
   const { colors } = useAppTheme();
+  const showSnackbar = useSnackbar();
   const [selectedId, setSelectedId] = useState(null);
   const defaultId = tasks.length <= MAX_TASK_COUNT_WITH_OPEN_EDITOR ? tasks[0]?.id : null;
   const openId = tasks.some((task) => task.id === selectedId) ? selectedId : defaultId;
@@ -21,8 +24,16 @@ export function TaskList({ drafts, tasks, errorsById, onChange }) {
     onChange(drafts.map((draft) => (draft.id === id ? editDraft(draft, changes) : draft)));
   }
 
-  function removeDraft(id) {
-    onChange(drafts.filter((draft) => draft.id !== id));
+  function changeWithUndo(changedDrafts, message) {
+    onChange(changedDrafts);
+    showSnackbar({ message, onUndo: () => onChange(drafts) });
+  }
+
+  function removeDraft({ id, title }) {
+    changeWithUndo(
+      drafts.filter((draft) => draft.id !== id),
+      t('card.removed', { title }),
+    );
   }
 
   return tasks.map((task, index) =>
@@ -32,8 +43,12 @@ export function TaskList({ drafts, tasks, errorsById, onChange }) {
         task={task}
         errors={errorsById[task.id]}
         onChange={(changes) => changeDraft(task.id, changes)}
-        onRemove={tasks.length > 1 ? () => removeDraft(task.id) : null}
-        onMerge={index > 0 ? () => onChange(mergeWithPrevious(drafts, index)) : null}
+        onRemove={tasks.length > 1 ? () => removeDraft(task) : null}
+        onMerge={
+          index > 0
+            ? () => changeWithUndo(mergeWithPrevious(drafts, index), t('card.merged'))
+            : null
+        }
       />
     ) : (
       <Card key={task.id} isList aria-expanded={false} onPress={() => setSelectedId(task.id)}>

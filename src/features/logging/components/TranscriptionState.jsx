@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Path, Rect } from 'react-native-svg';
 import {
-  AppText,
   LoadingPlaceholder,
   OfflineIllustration,
   ROUND_STROKE,
@@ -26,24 +25,38 @@ function MicrophoneIllustration() {
   );
 }
 
+function NotepadIllustration() {
+  return (
+    <SpotIllustration>
+      <Rect x="58" y="26" width="78" height="102" rx="13" fill={fills.violet} />
+      <Rect x="64" y="32" width="66" height="90" rx="8" fill={fills.cream} />
+      <Path
+        d="M77 54v6M87 47v20M97 43v28M107 49v16M117 54v6"
+        {...ROUND_STROKE}
+        stroke={fills.lavender}
+        strokeWidth="5"
+      />
+      <Path d="M76 88h42M76 102h24" {...ROUND_STROKE} stroke={fills.apricot} strokeWidth="5" />
+      <Path d="M122 92L152 58" {...ROUND_STROKE} stroke={fills.yellow} strokeWidth="13" />
+      <Path d="M110 105L117 87L127 97Z" fill={fills.coral} />
+    </SpotIllustration>
+  );
+}
+
+const ILLUSTRATIONS_BY_STATUS = { transcribing: NotepadIllustration, waiting: OfflineIllustration };
+
 /** What is shown for a recording that has no tasks to review. See `useTranscription`. */
 export function TranscriptionState({ status, error }) {
   const { t } = useTranslation('logging');
-  if (status === 'transcribing') {
-    return (
-      <>
-        <AppText role="heading" variant="headline">
-          {t('transcription.transcribing')}
-        </AppText>
-        <LoadingPlaceholder rowCount={2} />
-      </>
-    );
-  }
+  const Illustration = ILLUSTRATIONS_BY_STATUS[status] ?? MicrophoneIllustration;
   return (
-    <StateMessage
-      illustration={status === 'waiting' ? <OfflineIllustration /> : <MicrophoneIllustration />}
-      title={t(`transcription.${status}.title`)}
-      message={error ? getErrorMessage(error) : t(`transcription.${status}.message`)}
-    />
+    <>
+      <StateMessage
+        illustration={<Illustration />}
+        title={t(`transcription.${status}.title`)}
+        message={error ? getErrorMessage(error) : t(`transcription.${status}.message`)}
+      />
+      {status === 'transcribing' && <LoadingPlaceholder rowCount={1} />}
+    </>
   );
 }

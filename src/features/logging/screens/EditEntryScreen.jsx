@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useCalendar } from '../../../calendar';
-import { Button, IconButton, ScreenLayout, useSnackbar } from '../../../components';
+import { useCalendar, useCurrentMinute } from '../../../calendar';
+import { AppText, Button, IconButton, ScreenLayout, useSnackbar } from '../../../components';
 import { useSchemaForm } from '../../../forms';
+import { formatDayAndTime } from '../../../i18n/formatters';
 import { useEntryWrites } from '../../entries';
 import { TaskEditor } from '../components/TaskEditor';
 import { moveInstantToDate, validateDrafts } from '../drafts';
@@ -13,6 +14,7 @@ export function EditEntryScreen({ navigation, route }) {
   const { getDateOfInstant } = useCalendar();
   const { updateEntry, deleteEntryWithUndo } = useEntryWrites();
   const showSnackbar = useSnackbar();
+  const time = formatDayAndTime(entry.doneAt, useCurrentMinute());
   const applyEdits = (edits) => ({ ...entry, date: entry.localDate, ...edits });
 
   function saveEdits({ edits }) {
@@ -41,9 +43,16 @@ export function EditEntryScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={t('edit.title')}
+      hasGlow
       action={<IconButton icon={Trash} label={t('common:actions.delete')} onPress={deleteEntry} />}
       footer={<Button label={t('edit.save')} onPress={form.submitForm} />}
     >
+      <AppText role="heading" variant="headline">
+        {t('edit.heading')}
+      </AppText>
+      <AppText variant="detail" color="secondaryText">
+        {t(`edit.sources.${entry.source}`, { time })}
+      </AppText>
       <TaskEditor
         task={applyEdits(edits)}
         errors={form.fieldErrors[entry.id]}

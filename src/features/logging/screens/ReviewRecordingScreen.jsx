@@ -73,6 +73,7 @@ function RecordingReview({ navigation, recording }) {
   return (
     <ScreenLayout
       title={t('title')}
+      hasGlow
       action={!isSilent && discardButton}
       onBack={isSilent ? () => discardAndNavigate('Home') : undefined}
       footer={footersByStatus[status]}
