@@ -71,7 +71,10 @@ def read_identity_providers() -> dict[str, dict[str, Any]]:
 
 def build_databases(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
-    database.setdefault("OPTIONS", {})["pool"] = {
+    options = database.setdefault("OPTIONS", {})
+    # Prepared statements: planning a query takes PostgreSQL longer than running it.
+    options.update(server_side_binding=True, prepare_threshold=1)
+    options["pool"] = {
         "min_size": 2,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
         "timeout": 5,
