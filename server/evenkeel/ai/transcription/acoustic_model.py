@@ -78,7 +78,7 @@ class AcousticModel:
 
 def _create_session(path: Path) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 1  # The other cores serve other requests.
+    options.intra_op_num_threads = 2  # The other cores serve other requests.
     return onnxruntime.InferenceSession(path, options, providers=["CPUExecutionProvider"])
 
 
