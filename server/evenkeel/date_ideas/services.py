@@ -20,7 +20,7 @@ from evenkeel.date_ideas.recommendation import Cost, Partner, RecommendedIdea, r
 # An idea that was neither saved nor dismissed can be suggested again after this time.
 REPEAT_INTERVAL = timedelta(days=3)
 # More than the catalog holds. Only a configured language model can exceed it.
-MAX_EXCLUDED_IDEA_COUNT = 500
+MAX_EXCLUDED_IDEA_COUNT = 350
 
 
 def generate_date_ideas(*, user: User, couple_id: UUID, budget: str, city: str) -> None:
