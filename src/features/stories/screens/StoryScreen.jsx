@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getWeekRange } from '../../../calendar';
 import { AppText, Badge, QueryStateView, ScreenLayout, ServerImage } from '../../../components';
 import { formatDayRange, formatMinuteCount } from '../../../i18n/formatters';
-import { radii, spacing } from '../../../theme';
+import { radii } from '../../../theme';
 import { useMarkSeen } from '../../unreadItems';
 import { useStory } from '../api';
 import { DeleteStoryButton, SharingButtons } from '../components/StoryActions';
