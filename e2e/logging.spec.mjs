@@ -146,6 +146,20 @@ test('a correction in History becomes the next suggestion', async ({ openApp }) 
   await expect(findText(page, /^about 55 min/)).toBeVisible();
 });
 
+test('a long History returns to the edited row', async ({ openApp }) => {
+  const { alex } = await createCouple();
+  for (let index = 0; index < 40; index += 1) await createEntry(alex, { title: `Box ${index}a` });
+  const page = await openApp(alex, { path: '/history' });
+  await findText(page, 'Box 39a').hover();
+  await page.mouse.wheel(0, 1000);
+  await findButton(page, /^Box 18a/).click();
+  await findButton(page, 'Edit').click({ delay: 500 });
+
+  await findButton(page, 'Save changes').click();
+
+  await expect(findButton(page, /^Box 18a/)).toBeInViewport();
+});
+
 test('a deleted entry returns with Undo', async ({ openApp }) => {
   const { alex } = await createCouple();
   await createEntry(alex, { title: 'Walked the dog' });

@@ -12,7 +12,7 @@ import { refetchStaleQueries } from '../api/queryCache';
 import { EnterTransition } from '../components';
 import { ScreenContext, ScreenFocusContext } from '../components/ScreenContext';
 import { spacing } from '../theme';
-import { hasFloatingBar, isPersistentRoute } from './routes';
+import { hasFloatingBar } from './routes';
 
 const BACK_SWIPE_DISTANCE = 60;
 
@@ -49,7 +49,7 @@ export function RouteFrame({ route, children }) {
   }, [queryClient, isFocused]);
 
   const isTab = presentation === 'tab';
-  if (!isPersistentRoute(route) && !isFocused && !isInBackStack) return null;
+  if (!isTab && !isFocused && !isInBackStack) return null;
   return (
     <ScreenContext value={screen}>
       <ScreenFocusContext value={isFocused}>

@@ -31,7 +31,6 @@ import { todoRoutes } from '../features/todos';
  *   page: back button and floating bar. detail: back button.
  *   form: close button; going back never returns to it.
  * @property {string} [parentTab] The floating bar item that a page highlights.
- * @property {boolean} [isPersistent] The screen stays mounted, as a tab does.
  */
 
 export { signedOutRoutes };
@@ -64,8 +63,4 @@ export const signedInRoutes = [
 
 export function hasFloatingBar(route) {
   return route.presentation === 'tab' || route.presentation === 'page';
-}
-
-export function isPersistentRoute(route) {
-  return route.presentation === 'tab' || Boolean(route.isPersistent);
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { isPersistentRoute, signedInRoutes } from './routes';
+import { signedInRoutes } from './routes';
 
 const PRELOAD_INTERVAL_MS = 600;
 
-/** Mounts the persistent routes soon after launch, so that they open at once and work offline. */
+/** Mounts the tabs soon after launch, so that they open at once and work offline. */
 export function usePreloadedRoutes(navigation) {
   useEffect(() => {
     function preloadRoute(name) {
@@ -13,7 +13,7 @@ export function usePreloadedRoutes(navigation) {
     }
 
     const timers = signedInRoutes
-      .filter(isPersistentRoute)
+      .filter((route) => route.presentation === 'tab')
       .map(({ name }, index) => setTimeout(preloadRoute, (index + 1) * PRELOAD_INTERVAL_MS, name));
     return () => timers.forEach((timer) => clearTimeout(timer));
   }, [navigation]);

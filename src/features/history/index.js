@@ -6,7 +6,6 @@ export const historyRoutes = [
     component: HistoryScreen,
     presentation: 'page',
     parentTab: 'Balance',
-    isPersistent: true,
     path: 'history',
   },
 ];

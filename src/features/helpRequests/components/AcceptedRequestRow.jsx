@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { usePartnerName } from '../../../session';
@@ -7,7 +8,7 @@ import { formatRequestDetail, formatRequestTitle } from '../wording';
 import { CompleteRequestButton } from './RequestActions';
 
 /** `request` is an item of `useAcceptedRequests()`. */
-export function AcceptedRequestRow({ request }) {
+export const AcceptedRequestRow = memo(function AcceptedRequestRow({ request }) {
   const { t } = useTranslation('helpRequests');
   const navigation = useNavigation();
   const name = usePartnerName();
@@ -20,4 +21,4 @@ export function AcceptedRequestRow({ request }) {
       trailing={<CompleteRequestButton request={request} />}
     />
   );
-}
+});

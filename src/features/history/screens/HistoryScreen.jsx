@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendar } from '../../../calendar';
 import {
@@ -18,8 +18,11 @@ import { useEntryActions } from '../useEntryActions';
 
 const NO_FILTERS = { userId: undefined, area: undefined, tag: undefined };
 
-const WeekHistory = memo(function WeekHistory({ navigation, listRef, weekKey, userId, area, tag }) {
+/** Takes the optional route parameters `weekKey`, `userId`, `area` and `tag`. */
+export function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation('history');
+  const { currentWeekKey } = useCalendar();
+  const { weekKey = currentWeekKey, userId, area, tag } = route.params ?? {};
   const { query, entries } = useWeekEntries(weekKey);
   const getEntryActions = useEntryActions();
   const [menu, setMenu] = useState({ isOpen: false, items: [] });
@@ -41,7 +44,6 @@ const WeekHistory = memo(function WeekHistory({ navigation, listRef, weekKey, us
       <RecordList
         query={query}
         records={rows}
-        ref={listRef}
         renderRecord={renderRow}
         getItemType={(row) => row.type}
         ItemSeparatorComponent={null}
@@ -67,17 +69,4 @@ const WeekHistory = memo(function WeekHistory({ navigation, listRef, weekKey, us
       <MenuSheet {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />
     </ScreenLayout>
   );
-});
-
-/** Takes the optional route parameters `weekKey`, `userId`, `area` and `tag`. */
-export function HistoryScreen({ navigation, route }) {
-  const { currentWeekKey } = useCalendar();
-  const { weekKey = currentWeekKey, ...filters } = route.params ?? {};
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [route.params]);
-
-  return <WeekHistory {...filters} navigation={navigation} listRef={listRef} weekKey={weekKey} />;
 }

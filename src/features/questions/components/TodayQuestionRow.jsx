@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '../../../components';
 import { usePartnerName } from '../../../session';
@@ -13,7 +14,7 @@ function getSummaryKey({ ownAnswer, hasPartnerAnswered }, hasUnsentDraft) {
 }
 
 /** Home's row for the question from `useTodayQuestion`. */
-export function TodayQuestionRow({ question }) {
+export const TodayQuestionRow = memo(function TodayQuestionRow({ question }) {
   const { t } = useTranslation('questions');
   const navigation = useNavigation();
   const partnerName = usePartnerName();
@@ -35,4 +36,4 @@ export function TodayQuestionRow({ question }) {
       onPress={handlePress}
     />
   );
-}
+});

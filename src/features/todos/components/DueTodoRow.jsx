@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ListRow } from '../../../components';
 import { formatClockTime } from '../../../i18n/formatters';
 import { getPlannedTime } from '../groupTodos';
 import { useTodoWrites } from '../useTodoWrites';
 
-export function DueTodoRow({ todo }) {
+export const DueTodoRow = memo(function DueTodoRow({ todo }) {
   const { t } = useTranslation('todos');
   const navigation = useNavigation();
   const { completeTodo } = useTodoWrites();
@@ -27,4 +28,4 @@ export function DueTodoRow({ todo }) {
       }
     />
   );
-}
+});
