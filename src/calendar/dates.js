@@ -6,7 +6,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 // In this module a `date` is a YYYY-MM-DD string and a `weekKey` is YYYY-Www.
 
-export const DAY_DURATION_MS = 24 * 60 * 60 * 1000;
+export const MINUTE_DURATION_MS = 60_000;
+export const HOUR_DURATION_MS = 60 * MINUTE_DURATION_MS;
+export const DAY_DURATION_MS = 24 * HOUR_DURATION_MS;
 
 /** The date of `instant` in the device's zone. */
 export function getDeviceDate(instant) {

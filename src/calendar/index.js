@@ -4,6 +4,8 @@ export {
   getDeviceDate,
   getWeekKey,
   getWeekRange,
+  HOUR_DURATION_MS,
+  MINUTE_DURATION_MS,
   shiftDate,
   shiftWeekKey,
 } from './dates';

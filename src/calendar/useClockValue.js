@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { MINUTE_DURATION_MS } from './dates';
 
 const CLOCK_INTERVAL_MS = 15_000;
-const MINUTE_DURATION_MS = 60_000;
 
 function subscribeToClock(onChange) {
   const interval = setInterval(onChange, CLOCK_INTERVAL_MS);

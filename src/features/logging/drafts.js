@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
 import { EntriesCreateBody } from '../../api/generated/schemas';
-import { DAY_DURATION_MS, shiftDate } from '../../calendar';
+import { DAY_DURATION_MS, HOUR_DURATION_MS, shiftDate } from '../../calendar';
 import { validateValues } from '../../forms';
 import { parseEntryText } from '../entries';
 
@@ -26,7 +26,6 @@ export const TYPED_LOG_KEY = 'logging.typedLog';
 export const EMPTY_LOG = { sentence: '', drafts: [] };
 
 const DraftSchema = EntriesCreateBody.pick({ title: true, minutes: true });
-const HOUR_DURATION_MS = 60 * 60 * 1000;
 
 /** An edit in `previousDrafts` is kept unless the sentence now states that field differently. */
 export function parseDrafts({ sentence, captureDate, previousDrafts = [] }) {

@@ -1,8 +1,7 @@
+import { MINUTE_DURATION_MS } from '../../calendar';
 import { DAY_DURATION_MS } from '../../calendar/dates';
 
 // In this module an `instant` is epoch milliseconds and a `time` is "HH:mm".
-
-const MINUTE_DURATION_MS = 60_000;
 
 function getDeviceUtcOffset(instant) {
   return -new Date(instant).getTimezoneOffset() * MINUTE_DURATION_MS;
