@@ -698,6 +698,29 @@ paths:
         4XX:
           $ref: '#/components/responses/Error'
   /api/v1/entries/{id}:
+    get:
+      operationId: entries_retrieve
+      description: One entry, as its week's list shows it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
     patch:
       operationId: entries_partial_update
       parameters:

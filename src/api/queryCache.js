@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
-const STALE_TIME_MS = 60_000;
+// Events, reconnecting and a new day each refresh the cache. Expiry only recovers a lost event.
+export const STALE_TIME_MS = 5 * 60_000;
 const MAX_QUERY_RETRY_COUNT = 2;
-const REFRESH_DEBOUNCE_MS = 30;
 
 export function createQueryClient() {
   return new QueryClient({
@@ -20,12 +20,12 @@ export function createQueryClient() {
   });
 }
 
-function buildResourceFilter(resource) {
+export function buildResourceFilter(resource) {
   return { predicate: (query) => Boolean(query.meta?.resources?.includes(resource)) };
 }
 
 /** Refetches the queries that match `filter`, discarding responses that are already in flight. */
-async function refreshQueries(queryClient, filter) {
+export async function refreshQueries(queryClient, filter) {
   await queryClient.cancelQueries(filter);
   await queryClient.invalidateQueries(filter);
 }
@@ -42,20 +42,4 @@ export function refreshAllResources(queryClient) {
 export function refetchStaleQueries(queryClient) {
   const predicate = (query) => Boolean(query.meta?.resources) && query.isStaleByTime(STALE_TIME_MS);
   return queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
-}
-
-/**
- * Returns a debounced `refreshResource`, so that a write's response and its event cause one
- * refetch. Responses in flight are discarded at once, because they may predate the write.
- */
-export function createRefreshScheduler(queryClient) {
-  const timersByResource = new Map();
-  return function scheduleRefresh(resource) {
-    queryClient.cancelQueries(buildResourceFilter(resource));
-    clearTimeout(timersByResource.get(resource));
-    timersByResource.set(
-      resource,
-      setTimeout(() => refreshResource(queryClient, resource), REFRESH_DEBOUNCE_MS),
-    );
-  };
 }

@@ -7,11 +7,11 @@ export function buildQueryKey(url, params = {}) {
   return [url, params];
 }
 
-function useSharedQueryOptions({ url, params, dependsOn = [], enabled = true }) {
+function useSharedQueryOptions({ url, params, dependsOn = [], enabled = true, isUpdatedByRecord }) {
   const { getIsFocused } = useScreen();
   return {
     queryKey: buildQueryKey(url, params),
-    meta: { resources: [url.split('/')[1], ...dependsOn] },
+    meta: { resources: [url.split('/')[1], ...dependsOn], isUpdatedByRecord },
     // A hidden screen loads its data once, and refetches when it is shown.
     enabled: ({ state }) => enabled && (getIsFocused() || state.data === undefined),
   };
@@ -34,11 +34,23 @@ function flattenPages({ pages }) {
   return pages.flatMap((page) => page.results);
 }
 
-/** Like `useApiQuery`, for a cursor-paginated list. `data` holds the records of every page read. */
-export function usePaginatedQuery({ url, params, schema, dependsOn, enabled, ...queryOptions }) {
+/**
+ * Like `useApiQuery`, for a cursor-paginated list. `data` holds the records of every page read.
+ * With `isUpdatedByRecord`, a change requests only `${url}/${id}`. `params` must then name record
+ * fields, and the caller sorts the records.
+ */
+export function usePaginatedQuery({
+  url,
+  params,
+  schema,
+  dependsOn,
+  enabled,
+  isUpdatedByRecord,
+  ...queryOptions
+}) {
   const { sendRequest } = useApiClient();
   return useInfiniteQuery({
-    ...useSharedQueryOptions({ url, params, dependsOn, enabled }),
+    ...useSharedQueryOptions({ url, params, dependsOn, enabled, isUpdatedByRecord }),
     queryFn: ({ signal, pageParam }) =>
       sendRequest({ url, params: { ...params, cursor: pageParam }, schema, signal }),
     initialPageParam: null,

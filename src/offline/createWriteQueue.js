@@ -55,7 +55,7 @@ export function createWriteQueue({ store, sendRequest, files, onSynced }) {
 
   function completeOperation(operation, response) {
     failureCountsById.delete(operation.id);
-    onSynced(operation);
+    onSynced(operation, response);
     const result = { response, syncedAt: Date.now() };
     updateOperations((operations) => markOperationSynced(operations, operation.id, result));
   }

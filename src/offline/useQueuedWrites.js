@@ -47,6 +47,11 @@ export function useQueuedWrites(resource) {
         showSnackbar({ message, onUndo: () => queue.cancelOperation(operationId) });
       },
 
+      hasSyncedSince: (time) =>
+        queue.store
+          .getState()
+          .operations.some((item) => item.resource === resource && item.syncedAt >= time),
+
       /** Drops the unsent changes of a record whose `syncStatus` is 'failed'. */
       discardChanges: queue.discardRecordOperations,
     };

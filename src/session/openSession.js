@@ -5,7 +5,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { createStore } from 'zustand';
 import { createApiClient } from '../api/createApiClient';
-import { createQueryClient, createRefreshScheduler } from '../api/queryCache';
+import { createRefreshScheduler } from '../api/createRefreshScheduler';
+import { createQueryClient } from '../api/queryCache';
 import { createCachePersister, shouldPersistQuery } from '../offline/createCachePersister';
 import { createWriteQueue } from '../offline/createWriteQueue';
 import { loadPersistedStore } from '../offline/loadPersistedStore';
@@ -36,7 +37,8 @@ export async function openUserSession({
   const { httpAdapter } = network;
   const apiClient = createApiClient({ serverUrl, httpAdapter, token, onUnauthorized });
   const queryClient = createQueryClient();
-  const scheduleRefresh = createRefreshScheduler(queryClient);
+  const { sendRequest } = apiClient;
+  const scheduleRefresh = createRefreshScheduler({ queryClient, sendRequest });
   const cacheOptions = {
     queryClient,
     persister: createCachePersister(cacheKey),
@@ -54,9 +56,10 @@ export async function openUserSession({
   const stopPersistingCache = persistQueryClientSubscribe(cacheOptions);
   const writeQueue = createWriteQueue({
     store: queueStore,
-    sendRequest: apiClient.sendRequest,
+    sendRequest,
     files,
-    onSynced: (operation) => scheduleRefresh(operation.resource),
+    onSynced: ({ resource, recordId }, response) =>
+      scheduleRefresh({ resource, id: recordId, write: { response } }),
   });
 
   function releaseResources() {

@@ -29,7 +29,7 @@ export function useServerSync(session) {
         refreshAllResources(session.queryClient);
         session.writeQueue.resumeSending();
       },
-      onEvent: ({ resource }) => session.scheduleRefresh(resource),
+      onEvent: session.scheduleRefresh,
       onUnauthorized: signOut,
     });
   }, [session, network, signOut, isOnline, isForeground]);

@@ -8,7 +8,7 @@ from evenkeel.core.pagination import Pagination
 from evenkeel.core.serializers import WeekQuerySerializer
 from evenkeel.core.views import ApiView
 from evenkeel.entries.repeats import list_repeats
-from evenkeel.entries.selectors import list_week_entries
+from evenkeel.entries.selectors import get_entry, list_week_entries
 from evenkeel.entries.serializers import (
     EntryCreateSerializer,
     EntryEditSerializer,
@@ -43,6 +43,11 @@ class EntriesView(ApiView):
 
 
 class EntryView(ApiView):
+    @extend_schema(responses=EntrySerializer)
+    def get(self, request: Request, pk: UUID) -> Response:
+        """One entry, as its week's list shows it."""
+        return Response(self.serialize(EntrySerializer, get_entry(viewer=self.user, entry_id=pk)))
+
     @extend_schema(request=EntryEditSerializer, responses=EntrySerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
         edit = self.read_edit(EntryEditSerializer)

@@ -19,6 +19,7 @@ export function useWeekEntries(weekKey) {
     url: '/entries',
     params: { weekKey },
     schema: EntriesListResponse,
+    isUpdatedByRecord: true,
   });
 
   const records = useRecordsWithQueuedWrites('entries', query);

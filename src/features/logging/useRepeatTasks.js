@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api';
 import { EntryRepeatsListResponse } from '../../api/generated/schemas';
-import { useIsScreenFocused } from '../../components';
-import { useIsForeground } from '../../offline';
+import { useIsScreenVisible } from '../../components';
+import { useQueuedWrites } from '../../offline';
 
 const CHIP_COUNT = 8;
 
@@ -17,16 +17,17 @@ export function rankRepeatTasks(tasks, now) {
 /** The one-tap tasks. They are ranked each time the screen is shown, never under a finger. */
 export function useRepeatTasks() {
   const { t } = useTranslation('logging');
-  const isFocused = useIsScreenFocused();
-  const isVisible = useIsForeground() && isFocused;
-  const { data, isLoading, refetch } = useApiQuery({
+  const isVisible = useIsScreenVisible();
+  const { hasSyncedSince } = useQueuedWrites('entries');
+  const { data, dataUpdatedAt, isLoading, refetch } = useApiQuery({
     url: '/entry-repeats',
     schema: EntryRepeatsListResponse,
   });
   // Refetching while hidden has the next ranking ready before the chips are seen again.
+  const refetchAfterLogging = useEffectEvent(() => hasSyncedSince(dataUpdatedAt) && refetch());
   useEffect(() => {
-    if (!isVisible) refetch();
-  }, [isVisible, refetch]);
+    if (!isVisible) refetchAfterLogging();
+  }, [isVisible]);
 
   const [shownTasks, setShownTasks] = useState(null);
   const [wasVisible, setWasVisible] = useState(isVisible);

@@ -24,6 +24,11 @@ def test_hidden_title_and_its_icon_are_withheld_from_the_partner(owner_client, p
     assert list_entries(partner_client) == [{**entry, "title": None, "icon": "home"}]
 
 
+def test_single_entry_equals_its_list_item(owner_client, partner_client):
+    entry = log_entry(owner_client, isTitleHidden=True)
+    assert [partner_client.get(f"/entries/{entry['id']}").json()] == list_entries(partner_client)
+
+
 def test_cursor_leads_to_the_last_page(owner_client, monkeypatch):
     monkeypatch.setattr(WeekPagination, "page_size", 2)
     entries = [log_entry(owner_client) for _ in range(3)]

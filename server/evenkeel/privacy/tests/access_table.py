@@ -98,6 +98,8 @@ ACCESS_TABLE = [
     ("GET /entries", SIGNED_IN),
     ("POST /entries", replace(COUPLE_WRITE, ended=(OK, OK)), ENTRY),
     ("POST /entries", REPEAT, ENTRY | {"id": "{hidden_entry}"}),
+    ("GET /entries/{entry}", replace(COUPLE, ended=(OK, 404))),
+    ("GET /entries/{hidden_entry}", replace(COUPLE, ended=(OK, 404))),
     ("PATCH /entries/{entry}", AUTHOR, {"minutes": 5}),
     ("DELETE /entries/{entry}", AUTHOR),
     ("POST /entry-suggestions", SIGNED_IN, {"titles": ["Dishes"]}),
