@@ -7,7 +7,9 @@ from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from django.core.asgi import get_asgi_application
 
-http_application = get_asgi_application()
+from evenkeel.core.admission import AdmissionQueue
+
+http_application = AdmissionQueue(get_asgi_application(), slot_count=2, slot_timeout_seconds=0.025)
 
 # These imports need Django to be set up.
 from evenkeel.accounts.consumers import websocket_application  # noqa: E402
@@ -19,5 +21,7 @@ load_engines()
 load_recommender()
 # Each full garbage collection would otherwise pause every request to scan the engines' objects.
 gc.freeze()
+# The default of 700 allocations would start a collection several times per request.
+gc.set_threshold(10_000)
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

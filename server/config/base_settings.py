@@ -36,11 +36,10 @@ INSTALLED_APPS = [
     "drf_spectacular",
     *EVENKEEL_APPS,
 ]
-MIDDLEWARE = [
-    "django.middleware.security.SecurityMiddleware",
-    "django.middleware.csrf.CsrfViewMiddleware",
-    "django.middleware.clickjacking.XFrameOptionsMiddleware",
-]
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+# Under ASGI each middleware costs thread switches, and these two have nothing to do: the one HTML
+# page forbids framing itself (W002), and no route reads a cookie (W003, CSRF).
+SILENCED_SYSTEM_CHECKS = ["security.W002", "security.W003"]
 ROOT_URLCONF = "config.urls"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

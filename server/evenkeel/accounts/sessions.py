@@ -4,11 +4,23 @@ import hashlib
 import secrets
 from collections.abc import Iterable
 
-from django.db import transaction
+from django.db import DEFAULT_DB_ALIAS, transaction
 from rest_framework.exceptions import APIException, AuthenticationFailed
 
 from evenkeel.accounts.models import Session, User
 from evenkeel.core.events import send_to_sockets
+from evenkeel.couples.models import Couple
+
+COUPLE_COLUMNS = [field.attname for field in Couple._meta.fields]
+# Every request runs this query. With `select_related`, compiling it takes longer than running it.
+FIND_SESSION_SQL = f"""
+    SELECT account.*, session.id AS session_id,
+        {", ".join(f"couple.{column} AS couple_{column}" for column in COUPLE_COLUMNS)}
+    FROM accounts_session AS session
+    JOIN accounts_user AS account ON account.id = session.user_id
+    LEFT JOIN couples_couple AS couple ON couple.id = account.current_couple_id
+    WHERE session.token_digest = %s
+"""
 
 
 class SessionEndedError(AuthenticationFailed):
@@ -36,11 +48,16 @@ def start_session(*, user: User) -> str:
 
 def find_session(*, token: str) -> Session | None:
     """Return the session with its user and their couple, from one query."""
-    sessions = Session.objects.select_related("user__current_couple")
-    try:
-        return sessions.get(token_digest=_digest_token(token))
-    except Session.DoesNotExist:
+    user = next(iter(User.objects.raw(FIND_SESSION_SQL, [_digest_token(token)])), None)
+    if user is None:
         return None
+    row = vars(user)
+    if user.current_couple_id:
+        values = [row[f"couple_{column}"] for column in COUPLE_COLUMNS]
+        user.current_couple = Couple.from_db(DEFAULT_DB_ALIAS, COUPLE_COLUMNS, values)
+    session = Session.from_db(DEFAULT_DB_ALIAS, ["id", "user_id"], [row["session_id"], user.id])
+    session.user = user
+    return session
 
 
 def end_sessions(*, sessions: Iterable[Session]) -> None:

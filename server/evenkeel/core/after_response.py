@@ -4,7 +4,10 @@ import threading
 from collections.abc import Callable
 
 from django.core.signals import request_finished, request_started
+from django.db import transaction
 from django.dispatch import receiver
+
+from evenkeel.core.database import release_database_connection
 
 
 class RequestState(threading.local):
@@ -17,7 +20,11 @@ _state = RequestState()
 
 
 def run_after_response(call: Callable[[], None]) -> None:
-    """Run `call`, which must not query, after the response; outside a request, run it now."""
+    """Run `call` once the transaction has committed and any current request is answered."""
+    transaction.on_commit(lambda: _defer_call(call))
+
+
+def _defer_call(call: Callable[[], None]) -> None:
     if _state.deferred_calls is None:
         call()
     else:
@@ -35,3 +42,4 @@ def _run_deferred_calls(**signal_arguments: object) -> None:
     calls, _state.deferred_calls = _state.deferred_calls, None
     for call in calls or []:
         call()
+        release_database_connection()  # Django has already released the request's own.

@@ -8,7 +8,6 @@ from uuid import UUID
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
-from django.db import transaction
 
 from evenkeel.core.after_response import run_after_response
 
@@ -31,7 +30,7 @@ def send_to_sockets(*, message: dict[str, str], user_ids: Iterable[UUID]) -> Non
         async_to_sync(_send_to_groups)(groups, message)
 
     # A slow Redis must neither delay the response nor keep its database connection in use.
-    transaction.on_commit(lambda: run_after_response(send_message))
+    run_after_response(send_message)
 
 
 def get_group_name(user_id: UUID) -> str:

@@ -5,14 +5,15 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Task, current_app
-from django.db import transaction
 from kombu.exceptions import OperationalError
+
+from evenkeel.core.after_response import run_after_response
 
 logger = logging.getLogger(__name__)
 
 
 def enqueue_task(task: "Task[Any, Any]", **arguments: Any) -> None:
-    """Start `task` after commit. An unreachable broker is logged and does not fail the request.
+    """Start `task` after the commit and the response. An unreachable broker is only logged.
 
     Work that must not be lost is also stored in a row, which a periodic task picks up.
     """
@@ -23,7 +24,7 @@ def enqueue_task(task: "Task[Any, Any]", **arguments: Any) -> None:
         except OperationalError:
             logger.warning("The broker is unreachable; %s was not enqueued", task.name)
 
-    transaction.on_commit(send_task)
+    run_after_response(send_task)
 
 
 def schedule_task(task: "Task[Any, Any]", *, every: timedelta) -> None:

@@ -20,17 +20,25 @@ from evenkeel.core.models import Tombstone, UserRecord
 
 Record = TypeVar("Record", bound=UserRecord)
 
+# Every create runs this statement, for which the ORM would need two queries.
+IS_ID_USED_SQL = """
+    SELECT EXISTS (SELECT FROM {table_name} WHERE id = %(id)s)
+        OR EXISTS (SELECT FROM core_tombstone WHERE user_id = %(user_id)s AND record_id = %(id)s)
+"""
+
 
 def find_repeated_create(
     model: type[Record], *, user: AbstractBaseUser, record_id: UUID
 ) -> Record | None:
     """Return the record that an earlier create stored, or None if the caller may insert it."""
     _lock_record_id(record_id)
+    if not _is_id_used(model, user=user, record_id=record_id):
+        return None
     record = model._default_manager.filter(id=record_id).first()
-    if record and record.user_id != user.pk:
-        raise DomainError("id_conflict", "Another user's record has this id.")
-    if not record and Tombstone.objects.filter(user_id=user.pk, record_id=record_id).exists():
+    if record is None:
         raise DomainError("record_deleted", "The record with this id was deleted.", status=410)
+    if record.user_id != user.pk:
+        raise DomainError("id_conflict", "Another user's record has this id.")
     return record
 
 
@@ -72,6 +80,14 @@ def delete_own_record(
         record.delete()
         record.id = record_id  # Django clears the primary key of a deleted instance.
     return record
+
+
+def _is_id_used(model: type[UserRecord], *, user: AbstractBaseUser, record_id: UUID) -> bool:
+    """Return whether a record of any user, or a tombstone of `user`, has `record_id`."""
+    sql = IS_ID_USED_SQL.format(table_name=model._meta.db_table)
+    with connection.cursor() as cursor:
+        cursor.execute(sql, {"id": record_id, "user_id": user.pk})
+        return bool(cursor.fetchone()[0])
 
 
 def _lock_record_id(record_id: UUID) -> None:

@@ -1,11 +1,13 @@
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
+from django.views.decorators.clickjacking import xframe_options_deny
 from django.views.decorators.http import require_safe
 
 from evenkeel.couples.invite_codes import parse_invite_code
 
 
 @require_safe
+@xframe_options_deny
 def render_invite_page(request: HttpRequest, code: str) -> HttpResponse:
     """Show the link's code. The page reads no data, so it reveals nothing about the invite."""
     invite_code = parse_invite_code(code)

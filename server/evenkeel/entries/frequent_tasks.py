@@ -15,6 +15,8 @@ from evenkeel.entries.models import Entry
 
 RECENT_ENTRY_COUNT = 150
 USUAL_MINUTES_SAMPLE_SIZE = 5
+# A task takes these from its most recently classified entry.
+TASK_FIELD_NAMES = ("title", "area", "tag", "icon", "is_title_hidden")
 
 
 @dataclass(frozen=True)
@@ -57,9 +59,19 @@ def list_frequent_tasks(
     groups = _group_recent_entries(user_id, couple)
     groups.sort(key=lambda rows: sum(weigh_entry(row.done_at) for row in rows), reverse=True)
     top_groups = groups[:limit]
-    latest_entries = Entry.objects.in_bulk([rows[0].id for rows in top_groups])
+    latest_entries = Entry.objects.filter(id__in=[rows[0].id for rows in top_groups])
+    fields_by_id = {
+        entry_id: dict(zip(TASK_FIELD_NAMES, values, strict=True))
+        for entry_id, *values in latest_entries.values_list("id", *TASK_FIELD_NAMES)
+    }
     return [
-        _build_task(entry, rows) for rows in top_groups if (entry := latest_entries.get(rows[0].id))
+        FrequentTask(
+            **fields_by_id[rows[0].id],
+            minutes=_find_usual_minutes(rows),
+            done_times=tuple(row.done_at for row in rows),
+        )
+        for rows in top_groups
+        if rows[0].id in fields_by_id  # The entry may have been deleted between the queries.
     ]
 
 
@@ -76,18 +88,6 @@ def _group_recent_entries(user_id: UUID, couple: Couple | None) -> list[list[Ent
     for row in sorted(rows, key=lambda row: row.classified_at, reverse=True):
         rows_by_digest[row.title_digest].append(row)
     return list(rows_by_digest.values())
-
-
-def _build_task(latest_entry: Entry, rows: list[EntryRow]) -> FrequentTask:
-    return FrequentTask(
-        title=latest_entry.title,
-        minutes=_find_usual_minutes(rows),
-        area=latest_entry.area,
-        tag=latest_entry.tag,
-        icon=latest_entry.icon,
-        is_title_hidden=latest_entry.is_title_hidden,
-        done_times=tuple(row.done_at for row in rows),
-    )
 
 
 def _find_usual_minutes(rows: list[EntryRow]) -> int:

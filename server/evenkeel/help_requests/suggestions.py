@@ -1,9 +1,10 @@
 """Tasks that one partner could take over from the other."""
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from itertools import islice
 from statistics import median_low, multimode
 
@@ -70,11 +71,11 @@ def suggest_requests(*, user: User, is_offer: bool = False) -> list[RequestSugge
         excluded_words |= FIRST_PERSON_WORDS
 
     frequent_tasks = list_frequent_tasks(user_id=owner.id, couple=couple, limit=CANDIDATE_COUNT)
-    candidates = [
+    candidates = (
         task
         for task in (*_rank_tasks(frequent_tasks, activity), *_list_starter_tasks())
         if excluded_words.isdisjoint(split_words(task.title))
-    ]
+    )
     return [
         RequestSuggestion(
             task=capfirst(phrase),
@@ -132,6 +133,7 @@ def _rank_tasks(tasks: list[FrequentTask], activity: RecentActivity) -> list[Fre
     )
 
 
+@cache
 def _list_starter_tasks() -> list[FrequentTask]:
     kind_by_phrase = {kind.request_phrase: kind for kind in load_task_kinds()}
     kinds = (kind_by_phrase[phrase] for phrase in STARTER_PHRASES)
@@ -142,7 +144,7 @@ def _list_starter_tasks() -> list[FrequentTask]:
 
 
 def _select_available_tasks(
-    tasks: list[FrequentTask], couple: Couple
+    tasks: Iterable[FrequentTask], couple: Couple
 ) -> Iterator[tuple[FrequentTask, str]]:
     """Yield each distinct transferable task with its phrase, unless it was already requested."""
     requests = list_unexpired_requests(couple=couple).exclude(status=RequestStatus.CANCELED)

@@ -107,8 +107,8 @@ def _require_near_date(user: User, day: date) -> None:
 
 def _withdraw_resolved_skip_notice(pact: Pact) -> None:
     """Remove the pact's unread skip once no skipped occurrence is left to take."""
-    upcoming = {"pact": pact, "date__gte": get_today(pact.couple.zone)}
-    completed_dates = PactCompletion.objects.filter(**upcoming).values("date")
-    open_skips = PactSkip.objects.filter(**upcoming, taken_by=None)
-    if not open_skips.exclude(date__in=completed_dates).exists():
+    today = get_today(pact.couple.zone)
+    open_skips = PactSkip.objects.filter(pact=pact, date__gte=today, taken_by=None)
+    dates = list(open_skips.values_list("date", flat=True))
+    if not dates or PactCompletion.objects.filter(pact=pact, date__in=dates).count() == len(dates):
         remove_unread_items(item_id=pact.id, kinds=[UnreadKind.PACT_SKIP])

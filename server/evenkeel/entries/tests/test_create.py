@@ -84,5 +84,5 @@ def test_query_count_of_a_complete_entry(owner_client, django_assert_num_queries
     fields = {"minutes": 10, "area": "chores", "tag": "rhythm", "icon": "dishes"}
     body = build_entry_body(owner_client.user, tagSource="auto", **fields)
     # Session, id lock, repeat, tombstone and insert, and the two savepoint statements.
-    with django_assert_num_queries(7):
+    with django_assert_num_queries(6):
         owner_client.post("/entries", body)
