@@ -83,6 +83,6 @@ def test_both_partners_get_the_event(owner, partner, owner_client, events):
 def test_query_count_of_a_complete_entry(owner_client, django_assert_num_queries):
     fields = {"minutes": 10, "area": "chores", "tag": "rhythm", "icon": "dishes"}
     body = build_entry_body(owner_client.user, tagSource="auto", **fields)
-    # Session, id lock, repeat, tombstone and insert, and the two savepoint statements.
+    # Session, id lock, repeat check and insert, and the two savepoint statements.
     with django_assert_num_queries(6):
         owner_client.post("/entries", body)
