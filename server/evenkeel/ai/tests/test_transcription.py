@@ -69,13 +69,13 @@ def test_interrupted_speech_does_not_affect_next_recording(speech):
 
 def test_55_seconds_with_pauses_keep_first_middle_and_last_sentence():
     sentences = [SENTENCE, *HOUSEHOLD_SENTENCES[:4], "I went to the store"]
-    sentences += [*HOUSEHOLD_SENTENCES[4:8], "I went outside with the dog"]
+    sentences += [*HOUSEHOLD_SENTENCES[4:8], "I went outside with the children"]
 
     transcript = transcribe_samples(synthesize_sentences(sentences, duration_seconds=55))
 
     assert transcript.startswith(SENTENCE)
     assert "i went to the store" in transcript
-    assert transcript.endswith("i went outside with the dog")
+    assert transcript.endswith("i went outside with the children")
 
 
 def test_minute_without_pauses_is_transcribed():
