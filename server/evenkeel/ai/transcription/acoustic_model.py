@@ -58,7 +58,7 @@ class ChunkDecoder:
             if self._is_first_step or name in SELF_ATTENTION_INPUT_NAMES:
                 self._inputs[name] = cache
         self._is_first_step = False
-        return _compute_log_softmax(logits[:, -1])
+        return _apply_log_softmax(logits[:, -1])
 
 
 class AcousticModel:
@@ -79,10 +79,12 @@ class AcousticModel:
 def _create_session(path: Path) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = 2  # The other cores serve other requests.
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     return onnxruntime.InferenceSession(path, options, providers=["CPUExecutionProvider"])
 
 
-def _compute_log_softmax(logits: NDArray[np.float32]) -> NDArray[np.float32]:
-    values: NDArray[np.float32] = logits - logits.max(axis=1, keepdims=True)
-    values -= np.log(np.exp(values).sum(axis=1, keepdims=True))
-    return values
+def _apply_log_softmax(logits: NDArray[np.float32]) -> NDArray[np.float32]:
+    """Overwrite `logits`, since a copy takes 12 MB at the widest beam."""
+    logits -= logits.max(axis=1, keepdims=True)
+    logits -= np.log(np.exp(logits).sum(axis=1, keepdims=True))
+    return logits

@@ -1,6 +1,7 @@
 """The built-in recognizer: Moonshine Tiny (English), which the moonshine-voice package includes."""
 
 from collections.abc import Sequence
+from concurrent.futures import Future, ThreadPoolExecutor
 from functools import cache
 
 import numpy as np
@@ -18,6 +19,8 @@ MODEL_NAME = "tiny-en"
 CHUNK_PADDING_SECONDS = 0.3
 # Faster than anyone speaks. The limit ends decoding when the model repeats itself.
 MAX_TOKENS_PER_SECOND = 6.5
+# The chunks of a recording are independent. Each concurrent one adds to the peak memory.
+CONCURRENT_CHUNK_COUNT = 2
 
 
 class Recognizer:
@@ -29,6 +32,7 @@ class Recognizer:
         self._acoustic_model = AcousticModel(model_directory)
         self._tokenizer = Tokenizer(model_directory / "tokenizer.bin")
         self._household_scorer = WordScorer(build_household_vocabulary())
+        self._executor = ThreadPoolExecutor(CONCURRENT_CHUNK_COUNT, thread_name_prefix="decoder")
 
     def extract_speech(self, samples: Samples) -> Samples:
         return self._detector.extract_speech(samples)
@@ -37,20 +41,23 @@ class Recognizer:
         bias = None
         if hint_phrases is not None:
             bias = HouseholdBias(scorer=self._household_scorer, hint_phrases=hint_phrases)
-        texts = [
-            self._transcribe_chunk(chunk, bias=bias, is_first_chunk=index == 0)
+        futures = [
+            self._start_transcription(chunk, bias=bias, is_first_chunk=index == 0)
             for index, chunk in enumerate(split_at_pauses(speech))
         ]
-        return " ".join(text for text in texts if text)
+        return " ".join(text for future in futures if (text := future.result()))
 
-    def _transcribe_chunk(
+    def _start_transcription(
         self, chunk: Samples, *, bias: HouseholdBias | None, is_first_chunk: bool
-    ) -> str:
+    ) -> Future[str]:
+        """Encode `chunk` now, which needs the most memory, and decode it in the background."""
         samples = np.pad(chunk, count_samples(CHUNK_PADDING_SECONDS))
         max_token_count = round(len(samples) / RECOGNITION_SAMPLE_RATE * MAX_TOKENS_PER_SECOND)
         decoder = self._acoustic_model.create_decoder(samples)
         search = BeamSearch(decoder=decoder, tokenizer=self._tokenizer, bias=bias)
-        return search.find_best_text(max_token_count=max_token_count, is_first_chunk=is_first_chunk)
+        return self._executor.submit(
+            search.find_best_text, max_token_count=max_token_count, is_first_chunk=is_first_chunk
+        )
 
 
 @cache
