@@ -19,6 +19,11 @@
         margin: auto;
         overflow: clip;
       }
+      /* A hidden screen keeps its layout on a phone. In a browser, the navigator discards it. */
+      [style*='display: none'][style*='z-index: -1'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

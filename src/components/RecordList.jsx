@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { use, useCallback, useState } from 'react';
+import { use, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../api/useApiQuery';
 import { spacing } from '../theme';
 import { QueryStateView } from './QueryStateView';
-import { useIsScreenFocused } from './ScreenContext';
+import { HasLayoutContext } from './ScreenContext';
 import { ScrollContent, ScrollInsetContext } from './ScrollContent';
 
-// On a hidden screen every row can measure zero, and FlashList then renders them all. A longer
-// list is unmounted there, and returns at the same row.
-const MAX_HIDDEN_RECORD_COUNT = 30;
+// Without a layout every row measures zero, and FlashList then renders them all.
+const MAX_UNMEASURED_RECORD_COUNT = 30;
+// About three rows beyond each edge. Every mounted row renders again when `records` changes.
+const DRAW_DISTANCE = 160;
 
 function RowGap() {
   return <View style={styles.gap} />;
@@ -21,11 +22,10 @@ function RowGap() {
  */
 export function RecordList({ query, records, renderRecord, header, emptyView, ...listProps }) {
   const paddingBottom = use(ScrollInsetContext);
-  const isFocused = useIsScreenFocused();
-  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const hasLayout = use(HasLayoutContext);
   const renderItem = useCallback(({ item }) => renderRecord(item), [renderRecord]);
 
-  if (!isFocused && records.length > MAX_HIDDEN_RECORD_COUNT) return null;
+  if (!hasLayout && records.length > MAX_UNMEASURED_RECORD_COUNT) return null;
   if (records.length === 0) {
     return (
       <ScrollContent>
@@ -37,15 +37,12 @@ export function RecordList({ query, records, renderRecord, header, emptyView, ..
   return (
     <FlashList
       data={records}
-      initialScrollIndex={Math.min(firstVisibleIndex, records.length - 1) || undefined}
-      onViewableItemsChanged={({ viewableItems }) =>
-        setFirstVisibleIndex(viewableItems[0]?.index ?? 0)
-      }
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(record) => record.id}
       renderItem={renderItem}
       ItemSeparatorComponent={RowGap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      onEndReached={() => isFocused && loadNextPage(query)}
+      onEndReached={() => hasLayout && loadNextPage(query)}
       // Anchoring would leave a new first record above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

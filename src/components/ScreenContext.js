@@ -9,6 +9,9 @@ export const ScreenContext = createContext({
 // Focus has its own context, so that switching tabs renders only the components that read it.
 export const ScreenFocusContext = createContext(true);
 
+/** False below a view with `display: 'none'`. */
+export const HasLayoutContext = createContext(true);
+
 /** Returns the constant `{ presentation, hasFloatingBar, getIsFocused }` of the enclosing route. */
 export function useScreen() {
   return use(ScreenContext);

@@ -24,7 +24,7 @@ export { Notice, OfflineNotice } from './Notice';
 export { QueryStateView } from './QueryStateView';
 export { RecordList } from './RecordList';
 export { ScalePressable } from './ScalePressable';
-export { useIsScreenFocused } from './ScreenContext';
+export { HasLayoutContext, useIsScreenFocused } from './ScreenContext';
 export { ScreenLayout } from './ScreenLayout';
 export { useHasLargeText, useIsNarrowScreen, useIsShortScreen } from './screenSize';
 export { HorizontalScroll, ScrollContent } from './ScrollContent';

@@ -13,8 +13,11 @@ import { EnterTransition } from '../components';
 import { ScreenContext, ScreenFocusContext } from '../components/ScreenContext';
 import { spacing } from '../theme';
 import { hasFloatingBar } from './routes';
+import { useDelayedFlag } from './useDelayedFlag';
 
 const BACK_SWIPE_DISTANCE = 60;
+// Mounting a closed page again at once would delay the screen that Back shows.
+const REMOUNT_DELAY_MS = 300;
 
 function BackSwipeEdge() {
   const navigation = useNavigation();
@@ -49,11 +52,19 @@ export function RouteFrame({ route, children }) {
   }, [queryClient, isFocused]);
 
   const isTab = presentation === 'tab';
-  if (!isTab && !isFocused && !isInBackStack) return null;
+  const isOpen = isTab || isFocused || isInBackStack;
+  const isPreloaded = useDelayedFlag(route.isPreloaded && !isOpen, REMOUNT_DELAY_MS);
+  if (!isOpen && !isPreloaded) return null;
   return (
     <ScreenContext value={screen}>
       <ScreenFocusContext value={isFocused}>
-        {isTab ? children : <EnterTransition style={styles.screen}>{children}</EnterTransition>}
+        {isTab ? (
+          children
+        ) : (
+          <EnterTransition isPaused={!isOpen} style={styles.screen}>
+            {children}
+          </EnterTransition>
+        )}
       </ScreenFocusContext>
       {!isTab && presentation !== 'root' && <BackSwipeEdge />}
     </ScreenContext>

@@ -30,6 +30,7 @@ import { todoRoutes } from '../features/todos';
  *   root: no navigation button. tab: menu button and floating bar; it stays mounted.
  *   page: back button and floating bar. detail: back button.
  *   form: close button; going back never returns to it.
+ * @property {boolean} [isPreloaded] Keeps a fresh instance of a page mounted, ready to open.
  * @property {string} [parentTab] The floating bar item that a page highlights.
  */
 

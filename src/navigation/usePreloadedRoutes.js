@@ -3,7 +3,7 @@ import { signedInRoutes } from './routes';
 
 const PRELOAD_INTERVAL_MS = 600;
 
-/** Mounts the tabs soon after launch, so that they open at once and work offline. */
+/** Mounts the tabs and preloaded pages after launch, so that they open at once, offline too. */
 export function usePreloadedRoutes(navigation) {
   useEffect(() => {
     function preloadRoute(name) {
@@ -13,7 +13,7 @@ export function usePreloadedRoutes(navigation) {
     }
 
     const timers = signedInRoutes
-      .filter((route) => route.presentation === 'tab')
+      .filter((route) => route.presentation === 'tab' || route.isPreloaded)
       .map(({ name }, index) => setTimeout(preloadRoute, (index + 1) * PRELOAD_INTERVAL_MS, name));
     return () => timers.forEach((timer) => clearTimeout(timer));
   }, [navigation]);

@@ -1,7 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BrandMark, StandaloneScreen, StateMessage } from '../../components';
+import { BrandMark, HasLayoutContext, StandaloneScreen, StateMessage } from '../../components';
 import { spacing } from '../../theme';
 import { useAppLock } from './useAppLock';
 
@@ -12,7 +12,7 @@ export function AppLockGuard({ children }) {
   return (
     <>
       <View collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
-        {children}
+        <HasLayoutContext value={!isLocked}>{children}</HasLayoutContext>
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>

@@ -20,6 +20,8 @@ export function useWeekEntries(weekKey) {
     params: { weekKey },
     schema: EntriesListResponse,
     isUpdatedByRecord: true,
+    // Sharing compares by index, so a new first entry would replace every other one with a copy.
+    structuralSharing: false,
   });
 
   const records = useRecordsWithQueuedWrites('entries', query);

@@ -5,6 +5,7 @@ export const historyRoutes = [
     name: 'History',
     component: HistoryScreen,
     presentation: 'page',
+    isPreloaded: true,
     parentTab: 'Balance',
     path: 'history',
   },

@@ -1,6 +1,8 @@
 import { ThankYouScreen } from './screens/ThankYouScreen';
 import { ThankYousScreen } from './screens/ThankYousScreen';
 
+export { HeartButton } from './components/HeartButton';
+export { useEntryThanks } from './useEntryThanks';
 export { ThankEntryButton } from './components/ThankEntryButton';
 export { ThankYouSheet } from './components/ThankYouSheet';
 

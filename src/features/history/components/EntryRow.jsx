@@ -1,5 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -10,15 +10,15 @@ import {
   SwipeableRow,
   SyncStatusLabel,
 } from '../../../components';
+import { translate } from '../../../i18n';
 import { useCurrentUser } from '../../../session';
 import { spacing, useAppTheme } from '../../../theme';
 import { EntryIcon, formatEntryDuration } from '../../entries';
-import { ThankEntryButton } from '../../thankYous';
+import { HeartButton } from '../../thankYous';
 
 function EntryDetails({ entry }) {
-  const { t } = useTranslation('history');
   const { colors } = useAppTheme();
-  const areaName = entry.syncStatus ? '' : t(`entries:areas.${entry.area}`);
+  const areaName = entry.syncStatus ? '' : translate(`entries:areas.${entry.area}`);
   return (
     <View style={styles.details}>
       <AppText variant="detail" color="secondaryText">
@@ -26,7 +26,7 @@ function EntryDetails({ entry }) {
       </AppText>
       {entry.syncStatus && <SyncStatusLabel record={entry} />}
       {entry.isTitleHidden && (
-        <View role="img" aria-label={t('titleHidden')}>
+        <View role="img" aria-label={translate('history:titleHidden')}>
           <EyeOff size={14} color={colors.secondaryText} />
         </View>
       )}
@@ -34,23 +34,30 @@ function EntryDetails({ entry }) {
   );
 }
 
-/** One segment of a day's card. `actions` comes from `useEntryActions`. */
-export function EntryRow({ entry, isFirst, isLast, actions, onOpenMenu }) {
-  const { t } = useTranslation('history');
+/** One segment of a day's card. A dozen mount at once, so their parent calls the costly hooks. */
+export const EntryRow = memo(function EntryRow({
+  entry,
+  isFirst,
+  isLast,
+  getEntryActions,
+  getHeartProps,
+  onOpenMenu,
+}) {
   const user = useCurrentUser();
+  const actions = getEntryActions(entry);
   const isOwn = entry.userId === user.id;
   const author = isOwn ? user : user.partner;
 
   const row = (
     <ListRow
       leading={<EntryIcon entry={entry} />}
-      title={entry.title ?? t('entries:hiddenTitle')}
+      title={entry.title ?? translate('entries:hiddenTitle')}
       subtitle={<EntryDetails entry={entry} />}
-      onPress={actions.repeat && onOpenMenu}
+      onPress={actions.repeat && (() => onOpenMenu(entry))}
       trailing={
         user.partner && (
           <>
-            {!isOwn && <ThankEntryButton entry={entry} />}
+            {!isOwn && <HeartButton {...getHeartProps(entry)} />}
             <Avatar name={author.displayName} isPartner={!isOwn} />
           </>
         )
@@ -80,7 +87,7 @@ export function EntryRow({ entry, isFirst, isLast, actions, onOpenMenu }) {
       )}
     </CardSegment>
   );
-}
+});
 
 const styles = StyleSheet.create({
   segment: { paddingHorizontal: spacing.lg },

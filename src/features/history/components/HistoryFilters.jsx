@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChoiceGroup, HorizontalScroll, Sheet } from '../../../components';
@@ -8,8 +8,8 @@ import { useCurrentUser } from '../../../session';
 import { useAppTheme } from '../../../theme';
 import { AREAS } from '../../entries';
 
-/** `filters` is `{ userId, area, tag }`, and `onChange` receives the changed ones. */
-export function HistoryFilters({ filters: { userId, area, tag }, onChange }) {
+/** `onChange` receives the changed filters. */
+export const HistoryFilters = memo(function HistoryFilters({ userId, area, tag, onChange }) {
   const { t } = useTranslation('history');
   const { colors } = useAppTheme();
   const { id: viewerId, partner } = useCurrentUser();
@@ -72,7 +72,7 @@ export function HistoryFilters({ filters: { userId, area, tag }, onChange }) {
       </Sheet>
     </HorizontalScroll>
   );
-}
+});
 
 const styles = StyleSheet.create({
   personChip: { maxWidth: 140 },
