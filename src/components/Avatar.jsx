@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 
 /** A person's initial: violet for the viewer, peach for the partner. */
-export function Avatar({ name, isPartner = false, size = 30, style }) {
+export const Avatar = memo(function Avatar({ name, isPartner = false, size = 30, style }) {
   const { colors } = useAppTheme();
   const [initial = ''] = name;
   const backgroundColor = isPartner ? colors.partnerFill : colors.primary;
@@ -24,7 +25,7 @@ export function Avatar({ name, isPartner = false, size = 30, style }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 
-export function BrandMark({ size = 44 }) {
+export const BrandMark = memo(function BrandMark({ size = 44 }) {
   return (
     <Image
       source={require('../../assets/brand-mark.png')}
@@ -8,4 +9,4 @@ export function BrandMark({ size = 44 }) {
       style={{ width: size, height: size, borderRadius: size * 0.28 }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, Pressable } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../theme';
@@ -17,13 +17,11 @@ export function ScalePressable({ role = 'button', style, disabled, ...props }) {
     Animated.timing(pressProgress, { toValue, duration, useNativeDriver: true }).start();
   }
 
-  function interpolatePress(pressedValue) {
-    return pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
-  }
-
-  const pressStyle = isMotionReduced
-    ? { opacity: interpolatePress(PRESSED_OPACITY) }
-    : { transform: [{ scale: interpolatePress(motion.pressScale) }] };
+  const pressStyle = useMemo(() => {
+    const pressedValue = isMotionReduced ? PRESSED_OPACITY : motion.pressScale;
+    const value = pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+    return isMotionReduced ? { opacity: value } : { transform: [{ scale: value }] };
+  }, [pressProgress, isMotionReduced]);
 
   return (
     <TransformablePressable

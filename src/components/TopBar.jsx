@@ -11,13 +11,14 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useIsScreenFocused, useScreen } from './ScreenContext';
 
-function useBackKey(onBack) {
+function BackKeyHandler({ onBack }) {
   const { system } = useDeviceAdapters();
-  const isActive = useIsScreenFocused() && Boolean(onBack);
+  const isFocused = useIsScreenFocused();
   const handleBackKey = useEffectEvent(() => onBack());
   useEffect(() => {
-    if (isActive) return system.interceptBackKey(() => handleBackKey());
-  }, [system, isActive]);
+    if (isFocused) return system.interceptBackKey(() => handleBackKey());
+  }, [system, isFocused]);
+  return null;
 }
 
 function NavigationButton({ onBack }) {
@@ -25,7 +26,6 @@ function NavigationButton({ onBack }) {
   const navigation = useNavigation();
   const { presentation } = useScreen();
   const goBack = onBack ?? navigation.goBack;
-  useBackKey(onBack);
 
   if (presentation === 'tab') {
     const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
@@ -42,6 +42,7 @@ function NavigationButton({ onBack }) {
 export function TopBar({ title, action, onBack }) {
   return (
     <View style={styles.bar}>
+      {onBack && <BackKeyHandler onBack={onBack} />}
       <View style={styles.side}>
         <NavigationButton onBack={onBack} />
       </View>

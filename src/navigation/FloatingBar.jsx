@@ -27,7 +27,7 @@ const ICONS_BY_NAME = {
   Plans: CalendarCheck,
 };
 
-function BarItem({ name, isSelected, hasUnread, onPress }) {
+const BarItem = memo(function BarItem({ name, isSelected, hasUnread, onSelect }) {
   const { t } = useTranslation('navigation');
   const { colors } = useAppTheme();
   const Icon = ICONS_BY_NAME[name];
@@ -38,7 +38,7 @@ function BarItem({ name, isSelected, hasUnread, onPress }) {
       role="tab"
       aria-selected={isSelected}
       aria-label={hasUnread ? t('common:states.unread', { label }) : label}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.item, isSelected && { backgroundColor: colors.primaryContainer }]}
     >
       <View>
@@ -50,7 +50,7 @@ function BarItem({ name, isSelected, hasUnread, onPress }) {
       </AppText>
     </ScalePressable>
   );
-}
+});
 
 export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, navigation }) {
   usePreloadedRoutes(navigation);
@@ -66,11 +66,14 @@ export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, 
     boxShadow: shadows.floating,
   };
 
-  function selectItem(name) {
-    if (name === 'Add') setIsAddSheetOpen(true);
-    // Balance returns to the current week; the others keep their selected tab.
-    else navigation.navigate(name, undefined, { merge: name !== 'Balance' });
-  }
+  const selectItem = useCallback(
+    (name) => {
+      if (name === 'Add') setIsAddSheetOpen(true);
+      // Balance returns to the current week; the others keep their selected tab.
+      else navigation.navigate(name, undefined, { merge: name !== 'Balance' });
+    },
+    [navigation],
+  );
 
   return (
     <>
@@ -88,7 +91,7 @@ export const FloatingBar = memo(function FloatingBar({ isVisible, selectedName, 
                 name={name}
                 isSelected={name === selectedName}
                 hasUnread={unreadDestinations.has(name)}
-                onPress={() => selectItem(name)}
+                onSelect={selectItem}
               />
             ))}
           </View>

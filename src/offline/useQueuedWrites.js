@@ -58,11 +58,11 @@ export function useQueuedWrites(resource) {
   }, [queue, resource, showSnackbar]);
 }
 
-function useResourceOperations(resource) {
+function useResourceOperations(resource, isRelevant = () => true) {
   const { store } = use(WriteQueueContext);
   const { getIsFocused } = useScreen();
   const selectOperations = useShallow((state) =>
-    state.operations.filter((item) => item.resource === resource),
+    state.operations.filter((item) => item.resource === resource && isRelevant(item)),
   );
   const subscribe = useCallback(
     (onChange) =>
@@ -79,9 +79,10 @@ function useResourceOperations(resource) {
 /**
  * The array in `query.data` with the queued writes to `resource` applied. The result includes
  * queued records that do not match the query's parameters, so the caller filters and sorts it.
+ * An operation that the optional `isRelevant` rejects is ignored, and causes no render.
  */
-export function useRecordsWithQueuedWrites(resource, { data, dataUpdatedAt }) {
-  const operations = useResourceOperations(resource);
+export function useRecordsWithQueuedWrites(resource, { data, dataUpdatedAt }, isRelevant) {
+  const operations = useResourceOperations(resource, isRelevant);
   return useMemo(
     () => applyOperations({ records: data ?? [], fetchedAt: dataUpdatedAt, operations }),
     [data, dataUpdatedAt, operations],

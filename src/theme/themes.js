@@ -1,12 +1,19 @@
+import { StyleSheet } from 'react-native';
 import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { darkColors, lightColors } from './colors';
 import { fontFamilies, textVariants } from './tokens';
+
+function createTextColorStyles(colors) {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
 
 function buildPaperTheme({ isDark, colors, shadows }) {
   return {
     ...DefaultTheme,
     dark: isDark,
     shadows,
+    textColorStyles: createTextColorStyles(colors),
     fonts: { ...configureFonts({ config: { fontFamily: fontFamilies.sans } }), ...textVariants },
     colors: {
       ...DefaultTheme.colors,

@@ -1,4 +1,4 @@
 import { useTheme } from 'react-native-paper';
 
-/** Returns `{ colors, shadows, dark }` for the current color scheme. */
+/** Returns `{ colors, textColorStyles, shadows, dark }` for the current color scheme. */
 export const useAppTheme = useTheme;

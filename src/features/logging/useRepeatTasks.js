@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api';
@@ -33,7 +34,7 @@ export function useRepeatTasks() {
   const [wasVisible, setWasVisible] = useState(isVisible);
   if (wasVisible !== isVisible) setWasVisible(isVisible);
   if (data && (!shownTasks || (isVisible && !wasVisible))) {
-    setShownTasks(rankRepeatTasks(data.results, new Date()));
+    setShownTasks(replaceEqualDeep(shownTasks, rankRepeatTasks(data.results, new Date())));
   }
 
   if (shownTasks) return shownTasks;

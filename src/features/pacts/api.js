@@ -40,6 +40,10 @@ export function usePactMutation(options) {
   });
 }
 
+function canAffectCompletion({ type, body }) {
+  return type !== 'create' || Boolean(body.pactId);
+}
+
 /** Returns `{ query, occurrences }`, with queued completions applied. */
 export function useOccurrences() {
   const { partner } = useCurrentUser();
@@ -51,10 +55,14 @@ export function useOccurrences() {
   });
   const response = (partner && query.data) ?? EMPTY_RESPONSE;
   const storedEntries = useMemo(() => listCompletionEntries(response.results), [response]);
-  const entries = useRecordsWithQueuedWrites('entries', {
-    data: storedEntries,
-    dataUpdatedAt: query.dataUpdatedAt,
-  });
+  const entries = useRecordsWithQueuedWrites(
+    'entries',
+    {
+      data: storedEntries,
+      dataUpdatedAt: query.dataUpdatedAt,
+    },
+    canAffectCompletion,
+  );
   const occurrences = useMemo(() => mergeOccurrences(response, entries), [response, entries]);
   return { query, occurrences };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { getDeviceDate, useCalendar, useDeviceDate } from '../../calendar';
 import { useDeviceAdapters } from '../../device';
 import { translate } from '../../i18n';
@@ -32,13 +33,15 @@ function useEveningDates() {
   const { query, entries } = useWeekEntries(useCalendar().currentWeekKey);
   const todayDate = useDeviceDate();
   const isLoaded = query.data !== undefined;
-  return useMemo(() => {
+  // Most entries leave the dates equal, and then cause no rescheduling.
+  const selectDates = useShallow(() => {
     if (!eveningReminderEnabled) return [];
     if (!isLoaded) return undefined;
     const ownEntries = entries.filter((entry) => entry.userId === userId);
     const loggedDates = new Set(ownEntries.map((entry) => getDeviceDate(entry.doneAt)));
     return listEveningDates(todayDate, loggedDates);
-  }, [eveningReminderEnabled, isLoaded, entries, userId, todayDate]);
+  });
+  return selectDates();
 }
 
 function useReminders() {

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useCalendar } from '../../../calendar';
 import { Card, IconButton, TextField } from '../../../components';
 import { useAccountValue } from '../../../offline';
@@ -69,9 +69,6 @@ export const QuickLog = memo(function QuickLog() {
           )
         }
       />
-      <View style={tasks.length > 0 && styles.hidden}>
-        <RepeatChips />
-      </View>
       {todoTitle ? (
         <TodoOffer title={todoTitle} onAccept={() => completeWith(() => addTodo(todoTitle))} />
       ) : (
@@ -83,10 +80,7 @@ export const QuickLog = memo(function QuickLog() {
           </Card>
         )
       )}
+      <RepeatChips />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
 });

@@ -55,9 +55,9 @@ const RepeatChipRow = memo(function RepeatChipRow({ tasks }) {
   );
 });
 
-export function RepeatChips() {
+export const RepeatChips = memo(function RepeatChips() {
   return <RepeatChipRow tasks={useRepeatTasks()} />;
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, marginVertical: -2 },
