@@ -45,14 +45,18 @@ def change_password(*, session: Session, new_password: str) -> None:
 
 def send_reset_code(*, email: str) -> None:
     """Email a new code, which replaces the earlier one. Does nothing without such an account."""
-    if code := _create_reset_code(email):
-        context = {"code": code, "lifetime_minutes": RESET_CODE_LIFETIME_MINUTES}
-        send_mail(
-            subject="Your Evenkeel code",
-            message=render_to_string("accounts/reset_code.txt", context),
-            from_email=None,
-            recipient_list=[email],
-        )
+    code = _create_reset_code(email)
+    if code is None:
+        return
+    context = {"code": code, "lifetime_minutes": RESET_CODE_LIFETIME_MINUTES}
+    message = render_to_string("accounts/reset_code.txt", context)
+    try:
+        send_mail("Your Evenkeel code", message, from_email=None, recipient_list=[email])
+    except OSError:
+        # An unsent code must not use up the daily limit, unless someone has tried to guess it.
+        code_digest = _digest_code(email, code)
+        PasswordResetCode.objects.filter(code_digest=code_digest, attempt_count=0).delete()
+        raise
 
 
 def reset_password(*, email: str, code: str, new_password: str) -> User:

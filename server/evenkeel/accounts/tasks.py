@@ -9,7 +9,7 @@ from evenkeel.accounts.passwords import CODE_COUNT_WINDOW, send_reset_code
 from evenkeel.core.jobs import schedule_task
 
 
-@shared_task
+@shared_task(autoretry_for=(OSError,), retry_backoff=10, max_retries=4)
 def deliver_reset_code(*, email: str) -> None:
     """Runs outside the request, whose duration would otherwise reveal that an account exists."""
     send_reset_code(email=email)

@@ -6,7 +6,7 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from evenkeel.accounts.models import PasswordResetCode
-from evenkeel.accounts.passwords import change_password
+from evenkeel.accounts.passwords import MAX_CODES_PER_WINDOW, change_password
 from evenkeel.accounts.sessions import SessionEndedError, find_session
 from evenkeel.accounts.tasks import delete_expired_secrets
 from evenkeel.core.rate_limits import RateLimit
@@ -18,7 +18,12 @@ INVALID_CODE_ERROR = (400, "invalid_reset_code")
 
 
 class Inbox(list):
+    refusal_count = 0
+
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.refusal_count:
+            self.refusal_count -= 1
+            return "451 Try again later"
         self.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
 
@@ -158,3 +163,14 @@ def test_overlapping_password_change_does_not_overwrite_a_reset(solo, solo_clien
         change_password(session=session, new_password="another password")
     solo.refresh_from_db()
     assert solo.check_password(NEW_PASSWORD)
+
+
+def test_mail_is_retried_after_a_temporary_failure(solo, inbox, request_code):
+    inbox.refusal_count = 1
+    assert reset_password(solo, request_code()).status_code == 200
+
+
+def test_unsent_codes_do_not_count_toward_the_daily_limit(solo, inbox, request_code):
+    inbox.refusal_count = MAX_CODES_PER_WINDOW
+    ApiClient().post("/auth/reset-code", {"email": solo.email})
+    assert reset_password(solo, request_code()).status_code == 200
