@@ -12,7 +12,8 @@ export const system = {
       appearance === 'system' ? 'light dark' : appearance;
   },
 
-  // A browser has no back key, and records while the display sleeps.
+  // A browser has no back key or list of recent apps, and records while the display sleeps.
+  hideRecentsPreview: () => () => {},
   keepScreenAwake: () => () => {},
   interceptBackKey: () => () => {},
 };

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Appearance, BackHandler, Linking } from 'react-native';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Appearance, BackHandler, Linking, Platform } from 'react-native';
 
 export const system = {
   openSettings: () => Linking.openSettings(),
@@ -14,6 +15,19 @@ export const system = {
     activateKeepAwakeAsync().catch(() => {});
     return () => {
       deactivateKeepAwake().catch(() => {});
+    };
+  },
+
+  /**
+   * Blanks the app in Android's list of recent apps until the returned function runs. Android takes
+   * that picture before JavaScript could cover the screen. This also blocks screenshots.
+   */
+  hideRecentsPreview() {
+    if (Platform.OS !== 'android') return () => {};
+    preventScreenCaptureAsync().catch(console.error);
+    return () => {
+      // It rejects when the activity is gone, and the window's flag with it.
+      allowScreenCaptureAsync().catch(() => {});
     };
   },
 

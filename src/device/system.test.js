@@ -1,5 +1,8 @@
-import { Appearance, BackHandler } from 'react-native';
+import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Appearance, BackHandler, Platform } from 'react-native';
 import { system } from './system';
+
+jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn(async () => {}) }));
 
 test('the system appearance removes the override', () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
@@ -15,4 +18,9 @@ test('an intercepted back key does not reach the navigator', () => {
   const [, handleBackKey] = addEventListener.mock.lastCall;
   expect(handleBackKey()).toBe(true);
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('hiding the recents preview prevents screen capture only on Android', () => {
+  system.hideRecentsPreview();
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

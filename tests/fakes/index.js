@@ -52,6 +52,7 @@ export function createFakeAdapters() {
     system: {
       openSettings: jest.fn(),
       setAppearance: jest.fn(),
+      hideRecentsPreview: jest.fn(),
       interceptBackKey: jest.fn(),
       keepScreenAwake: jest.fn(),
     },

@@ -33,6 +33,7 @@ test('Android requests only the permissions in use', () => {
   assert.deepEqual(listMergedPermissions(), [
     'ACCESS_NETWORK_STATE',
     'CAMERA',
+    'DETECT_SCREEN_CAPTURE', // expo-screen-capture needs it at startup, from Android 14.
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',

@@ -12,7 +12,7 @@ async function launchLockedApp({ isOwner }) {
   adapters.biometrics.authenticateOwner.mockResolvedValue(isOwner);
   AppState.addEventListener.mockClear();
   await renderApp({ adapters });
-  return adapters.biometrics;
+  return adapters;
 }
 
 function changeAppState(appState) {
@@ -33,11 +33,21 @@ test('the owner unlocks the app at launch', async () => {
 });
 
 test('the app locks again on resume', async () => {
-  const biometrics = await launchLockedApp({ isOwner: true });
+  const { biometrics } = await launchLockedApp({ isOwner: true });
   biometrics.authenticateOwner.mockResolvedValue(false);
 
   await changeAppState('background');
   await changeAppState('active');
 
   expect(screen.getByLabelText('Unlock')).toBeOnTheScreen();
+});
+
+test('the lock hides the app in the list of recent apps', async () => {
+  const { system } = await launchLockedApp({ isOwner: true });
+  expect(system.hideRecentsPreview).toHaveBeenCalledTimes(1);
+});
+
+test('without the lock, the list of recent apps shows the app', async () => {
+  const { adapters } = await renderApp();
+  expect(adapters.system.hideRecentsPreview).not.toHaveBeenCalled();
 });

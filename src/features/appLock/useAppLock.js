@@ -14,7 +14,7 @@ export function useIsAppLockEnabled() {
  */
 export function useAppLock() {
   const { t } = useTranslation('appLock');
-  const { biometrics } = useDeviceAdapters();
+  const { biometrics, system } = useDeviceAdapters();
   const [isEnabled] = useIsAppLockEnabled();
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isInactive, setIsInactive] = useState(false);
@@ -53,6 +53,8 @@ export function useAppLock() {
     const subscription = AppState.addEventListener('change', handleAppStateChange);
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => (isEnabled ? system.hideRecentsPreview() : undefined), [system, isEnabled]);
 
   return { isLocked, isCovered: isLocked || (isEnabled && isInactive), unlockApp };
 }
