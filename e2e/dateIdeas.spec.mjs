@@ -38,3 +38,17 @@ test('a sixth generation shows the limit without a request', async ({ openApp })
   await expect(findText(page, /That’s today’s five rounds/)).toBeVisible();
   expect(requestUrls.filter((url) => url.endsWith('/generate'))).toEqual([]);
 });
+
+test('a swipe from the edge returns from the preferences to the ideas', async ({ openApp }) => {
+  const { alex } = await createCouple();
+  await generateIdeas(alex);
+  const page = await openApp(alex, { path: '/date-ideas' });
+  await findButton(page, /^Change budget and city/).click();
+
+  await page.mouse.move(4, 400);
+  await page.mouse.down();
+  await page.mouse.move(200, 400, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(findButton(page, /^Save /)).toHaveCount(5);
+});

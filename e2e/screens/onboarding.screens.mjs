@@ -24,7 +24,8 @@ test('inviting', async ({ openApp }) => {
   // Timers of several seconds are dropped, so that the celebration stays for every variant.
   await page.evaluate(() => {
     const { setTimeout: startTimer } = window;
-    window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : startTimer(callback, delayMs));
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs > 5000 ? 0 : startTimer(callback, delayMs, ...args);
   });
   await callApi(await createSoloAccount({ displayName: 'Sam' }), 'POST', '/couples/join', { code });
   await expect(findText(page, 'You’re in this together')).toBeVisible();

@@ -2,6 +2,7 @@ import { use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useAppTheme } from '../theme';
+import { BackSwipeEdge } from './BackSwipeEdge';
 import { GlowBackground } from './GlowBackground';
 import { useIsScreenFocused, useScreen } from './ScreenContext';
 import { ScrollContent, ScrollInsetContext } from './ScrollContent';
@@ -44,7 +45,9 @@ export function ScreenLayout({
 }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset(useScreen());
+  const screen = useScreen();
+  const bottomInset = useBottomInset(screen);
+  const canGoBack = !['root', 'tab'].includes(screen.presentation);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {hasGlow && <GlowBackground color={glowColor} />}
@@ -57,6 +60,7 @@ export function ScreenLayout({
         </ScrollInsetContext>
         {Boolean(footer) && <Footer paddingBottom={bottomInset}>{footer}</Footer>}
       </KeyboardAvoidingView>
+      {canGoBack && <BackSwipeEdge onBack={onBack} />}
     </View>
   );
 }

@@ -6,31 +6,15 @@ import {
 } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import { refetchStaleQueries } from '../api/queryCache';
 import { EnterTransition } from '../components';
 import { ScreenContext, ScreenFocusContext } from '../components/ScreenContext';
-import { spacing } from '../theme';
 import { hasFloatingBar } from './routes';
 import { useDelayedFlag } from './useDelayedFlag';
 
-const BACK_SWIPE_DISTANCE = 60;
 // Mounting a closed page again at once would delay the screen that Back shows.
 const REMOUNT_DELAY_MS = 300;
-
-function BackSwipeEdge() {
-  const navigation = useNavigation();
-  const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(spacing.md)
-    .onEnd(({ translationX }) => translationX > BACK_SWIPE_DISTANCE && navigation.goBack());
-  return (
-    <GestureDetector gesture={swipeGesture}>
-      <View collapsable={false} style={styles.edge} />
-    </GestureDetector>
-  );
-}
 
 /** Applies a route's `presentation`. A screen stays mounted while Back can return to it. */
 export function RouteFrame({ route, children }) {
@@ -66,12 +50,10 @@ export function RouteFrame({ route, children }) {
           </EnterTransition>
         )}
       </ScreenFocusContext>
-      {!isTab && presentation !== 'root' && <BackSwipeEdge />}
     </ScreenContext>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.lg },
 });
