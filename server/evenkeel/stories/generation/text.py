@@ -22,6 +22,7 @@ from evenkeel.stories.generation.templates import fill_template
 MIN_WORD_COUNT = 80
 MAX_WORD_COUNT = 140
 MAX_TITLE_LENGTH = 100
+SENTENCES_PER_PARAGRAPH = 3
 
 _REFLECTION_KEYS = ("reflection_on_effort", "reflection_on_home", "reflection_on_rest")
 
@@ -52,9 +53,15 @@ def write_story_text(summary: WeekSummary) -> StoryText:
     )
     body = [*repetitions, *credits, *notable_tasks, *commitments, *support, *background]
     reading_order = dict.fromkeys([opening, *body, closing])
-    text = " ".join(sentence.text for sentence in reading_order if sentence in selected)
+    text = _join_paragraphs([sentence.text for sentence in reading_order if sentence in selected])
     # US punctuation puts a period or comma inside the closing quotation mark.
     return StoryText(opening.story_title, re.sub(r"”([.,])", r"\1”", text))
+
+
+def _join_paragraphs(sentences: list[str]) -> str:
+    start_indexes = range(0, len(sentences), SENTENCES_PER_PARAGRAPH)
+    paragraphs = (sentences[index : index + SENTENCES_PER_PARAGRAPH] for index in start_indexes)
+    return "\n\n".join(map(" ".join, paragraphs))
 
 
 def _select_opening(summary: WeekSummary, candidates: list[Sentence]) -> Sentence:

@@ -22,6 +22,10 @@ def write_variants(summary):
     return [f"{story.title}\n{story.text}" for story in stories]
 
 
+def test_text_has_several_paragraphs():
+    assert len(write_story_text(build_ordinary_summary()).text.split("\n\n")) > 1
+
+
 def test_repeated_task_is_counted():
     summary = build_ordinary_summary(*build_repeated_entries("laundry", [0, 1, 0, 1]))
     for story in write_variants(summary):
