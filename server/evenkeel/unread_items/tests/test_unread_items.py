@@ -1,9 +1,12 @@
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from evenkeel.couples.services import end_couple
 from evenkeel.unread_items.kinds import UnreadKind
+from evenkeel.unread_items.models import UnreadItem
+from evenkeel.unread_items.selectors import RECENT_PERIOD
 from evenkeel.unread_items.services import notify_partner, remove_unread_items
 
 ITEM_ID = uuid4()
@@ -26,6 +29,13 @@ def test_items_are_listed_by_importance(send_item, partner_client):
     for kind in (UnreadKind.THANK_YOU, UnreadKind.FEELING, UnreadKind.MOMENT):
         send_item(kind, uuid4())
     assert list_kinds(partner_client) == ["feeling", "thank_you", "moment"]
+
+
+def test_recent_item_precedes_an_old_more_important_one(send_item, partner_client):
+    send_item(UnreadKind.FEELING)
+    UnreadItem.objects.update(created_at=timezone.now() - RECENT_PERIOD)
+    send_item(UnreadKind.STORY, uuid4())
+    assert list_kinds(partner_client) == ["story", "feeling"]
 
 
 def test_sender_has_no_unread_item(send_item, owner_client):
