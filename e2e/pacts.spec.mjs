@@ -100,3 +100,14 @@ test('the partner can take an occurrence that the owner skips', async ({ openApp
   await expect(findButton(samPage, 'Done: Bins out')).toBeVisible();
   await expect(findText(alexPage, 'Sam is covering for you')).toBeVisible();
 });
+
+test('a form scrolls to an error that is out of view', async ({ openApp }) => {
+  const viewport = { width: 320, height: 400 };
+  const page = await openPactsTab(openApp, (await createCouple()).alex, { viewport });
+  await findButton(page, 'Make your first pact').click();
+  await findField(page, 'What needs doing?').fill('Pickup');
+
+  await findButton(page, 'Propose to Sam').click();
+
+  await expect(findText(page, 'Pick at least 1.')).toBeInViewport();
+});

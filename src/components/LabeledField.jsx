@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import { ErrorLayoutContext } from './useScrollToFirstError';
 
 /** Puts a `label` (with an optional `accessory` beside it) above and an `error` or `hint` below. */
 export function LabeledField({ label, accessory, hint, error, style, children }) {
@@ -27,6 +28,9 @@ export function LabeledField({ label, accessory, hint, error, style, children })
 }
 
 export function ErrorText({ message, align }) {
+  const textRef = useRef(null);
+  const reportLayout = use(ErrorLayoutContext);
+
   // iOS has no live regions.
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
@@ -34,7 +38,14 @@ export function ErrorText({ message, align }) {
 
   if (!message) return null;
   return (
-    <AppText role="alert" variant="detailMedium" color="error" align={align}>
+    <AppText
+      ref={textRef}
+      onLayout={() => textRef.current && reportLayout(textRef.current)}
+      role="alert"
+      variant="detailMedium"
+      color="error"
+      align={align}
+    >
       {message}
     </AppText>
   );

@@ -1,15 +1,16 @@
 import { createContext, use, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
+import { ErrorLayoutContext, useScrollToFirstError } from './useScrollToFirstError';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 /** The bottom padding that a screen's scrolling content needs. */
 export const ScrollInsetContext = createContext(0);
 
 /** A scrolling column with the screen's gutter and spacing. */
-export function ScrollContent({ ref, ...props }) {
-  const ownRef = useRef(null);
-  const scrollViewRef = ref ?? ownRef;
+export function ScrollContent({ children, ...props }) {
+  const scrollViewRef = useRef(null);
+  const handleErrorLayout = useScrollToFirstError(scrollViewRef);
   const handleLayout = useScrollToFocusedInput(scrollViewRef);
   return (
     <ScrollView
@@ -20,7 +21,9 @@ export function ScrollContent({ ref, ...props }) {
       tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom: use(ScrollInsetContext) }]}
       {...props}
-    />
+    >
+      <ErrorLayoutContext value={handleErrorLayout}>{children}</ErrorLayoutContext>
+    </ScrollView>
   );
 }
 
