@@ -32,7 +32,10 @@ export function SnackbarHost() {
   const { colors, shadows } = useAppTheme();
   const { store, dismissSnackbar } = use(SnackbarContext);
   const { snackbar, footerHeight } = useStore(store);
-  const marginBottom = Math.max(useBottomInset({ hasFloatingBar: true }), footerHeight);
+  const marginBottom = Math.max(
+    useBottomInset({ hasFloatingBar: true }),
+    footerHeight + spacing.xs,
+  );
   const Icon = snackbar?.isError ? CircleAlert : CircleCheck;
 
   useEffect(() => dismissSnackbar, [dismissSnackbar]);

@@ -91,6 +91,10 @@ export function formatQuote(text) {
   return translate('quote', { text });
 }
 
+export function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00A0');
+}
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

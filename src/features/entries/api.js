@@ -5,6 +5,7 @@ import { EntriesListResponse } from '../../api/generated/schemas';
 import { getWeekKey, useCalendar } from '../../calendar';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
+import { preventLineBreaks } from '../../i18n/formatters';
 import { useQueuedWrites, useRecordsWithQueuedWrites } from '../../offline';
 import { useCurrentUser } from '../../session';
 import { formatEntryDuration } from './formatEntryDuration';
@@ -98,7 +99,11 @@ export function useLogEntries() {
     });
     haptics.playSuccess();
     showSnackbar({
-      message: t('logged', { count: entries.length, title: entries[0].title, duration }),
+      message: t('logged', {
+        count: entries.length,
+        title: entries[0].title,
+        duration: preventLineBreaks(duration),
+      }),
       onUndo: () => entries.forEach(deleteEntry),
     });
   };

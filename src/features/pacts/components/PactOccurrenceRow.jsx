@@ -6,13 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDeviceDate, shiftDate, useDeviceDate } from '../../../calendar';
 import { Button, EnterTransition, IconTile, ListRow, MenuSheet } from '../../../components';
-import { formatClockTime } from '../../../i18n/formatters';
+import { formatClockTime, preventLineBreaks } from '../../../i18n/formatters';
 import { useCurrentUser, usePartnerName } from '../../../session';
 import { getOccurrenceState } from '../occurrences';
 import { formatWeekday } from '../wording';
 import { useOccurrenceActions } from '../useOccurrenceActions';
 
-const NO_BREAK_SPACE = '\u00A0';
 const TILES_BY_STATE = {
   open: { icon: Handshake, tone: 'rhythm' },
   taken: { icon: Handshake, tone: 'rhythm' },
@@ -27,7 +26,7 @@ function useStartLabel(startsAt) {
   const keysByDate = { [deviceDate]: 'today', [shiftDate(deviceDate, 1)]: 'tomorrow' };
   return t(keysByDate[getDeviceDate(startsAt)] ?? 'otherDay', {
     weekday: formatWeekday(getISODay(startsAt), 'short'),
-    time: formatClockTime(startsAt).replace(' ', NO_BREAK_SPACE),
+    time: preventLineBreaks(formatClockTime(startsAt)),
   });
 }
 
