@@ -33,6 +33,12 @@ class DateIdea(models.Model):
     class Meta:
         indexes = [
             models.Index(fields=["couple", "rank"], name="date_idea_latest"),
+            models.Index(fields=["couple", "-created_at"], name="date_idea_newest"),
+            models.Index(
+                fields=["couple", "created_at"],
+                condition=models.Q(saved=False, dismissed=False),
+                name="date_idea_repeatable",
+            ),
             models.Index(
                 fields=["couple", "-created_at", "-id"],
                 condition=models.Q(saved=True),
