@@ -1,4 +1,21 @@
+from typing import Any
+
 from django.db import connection
+from django.db.models import FloatField, Func
+
+
+class PosixTime(Func):
+    """A timestamp in seconds, for reading many rows: Django parses each timestamp in Python."""
+
+    template = "date_part('epoch', %(expressions)s)"
+    output_field = FloatField()
+
+
+def execute_sql(sql: str, **parameters: Any) -> list[tuple[Any, ...]]:
+    """Run one of the statements that most writes share, without the ORM's time to compile it."""
+    with connection.cursor() as cursor:
+        cursor.execute(sql, parameters)
+        return cursor.fetchall() if cursor.description else []
 
 
 def release_database_connection() -> None:

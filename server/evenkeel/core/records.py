@@ -9,21 +9,24 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.contrib.auth.base_user import AbstractBaseUser
-from django.db import connection
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
+from evenkeel.core.database import execute_sql
 from evenkeel.core.errors import DomainError
-from evenkeel.core.models import Tombstone, UserRecord
+from evenkeel.core.models import UserRecord
 
 Record = TypeVar("Record", bound=UserRecord)
 
-# Every create runs this statement, for which the ORM would need two queries.
 IS_ID_USED_SQL = """
     SELECT EXISTS (SELECT FROM {table_name} WHERE id = %(id)s)
         OR EXISTS (SELECT FROM core_tombstone WHERE user_id = %(user_id)s AND record_id = %(id)s)
+"""
+ADD_TOMBSTONE_SQL = """
+    INSERT INTO core_tombstone (user_id, record_id) VALUES (%(user_id)s, %(id)s)
+    ON CONFLICT DO NOTHING
 """
 
 
@@ -74,8 +77,7 @@ def delete_own_record(
     record = model._default_manager.select_for_update().filter(id=record_id).first()
     if record and record.user_id != user.pk:
         raise NotFound
-    tombstone = Tombstone(user_id=user.pk, record_id=record_id)
-    Tombstone.objects.bulk_create([tombstone], ignore_conflicts=True)
+    execute_sql(ADD_TOMBSTONE_SQL, id=record_id, user_id=user.pk)
     if record:
         record.delete()
         record.id = record_id  # Django clears the primary key of a deleted instance.
@@ -85,12 +87,10 @@ def delete_own_record(
 def _is_id_used(model: type[UserRecord], *, user: AbstractBaseUser, record_id: UUID) -> bool:
     """Return whether a record of any user, or a tombstone of `user`, has `record_id`."""
     sql = IS_ID_USED_SQL.format(table_name=model._meta.db_table)
-    with connection.cursor() as cursor:
-        cursor.execute(sql, {"id": record_id, "user_id": user.pk})
-        return bool(cursor.fetchone()[0])
+    [(is_used,)] = execute_sql(sql, id=record_id, user_id=user.pk)
+    return bool(is_used)
 
 
 def _lock_record_id(record_id: UUID) -> None:
     """Take an advisory lock, which needs no existing row."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(uuid_hash_extended(%s, 0))", [record_id])
+    execute_sql("SELECT pg_advisory_xact_lock(uuid_hash_extended(%(id)s, 0))", id=record_id)

@@ -4,6 +4,7 @@ Text needs no field of its own: DRF's `CharField` trims it, counts code points, 
 and lone surrogates.
 """
 
+from copy import copy, deepcopy
 from datetime import UTC, datetime
 from functools import cache
 from typing import Any
@@ -16,12 +17,20 @@ from rest_framework import serializers
 from evenkeel.core.weeks import get_current_week_key, get_week_monday
 
 EARLIEST_CAPTURE_TIME = datetime(2000, 1, 1, tzinfo=UTC)
+COMPOSITE_FIELD_TYPES = (serializers.BaseSerializer, serializers.DictField, serializers.ListField)
 
 list_timezone_names = cache(available_timezones)
 
 
 class Serializer(serializers.Serializer[Any]):
     """The base of request and response serializers, which declare each field explicitly."""
+
+    def get_fields(self) -> dict[str, Any]:
+        """DRF constructs every field again. Only a field that has other fields needs that."""
+        return {
+            name: deepcopy(field) if isinstance(field, COMPOSITE_FIELD_TYPES) else copy(field)
+            for name, field in self._declared_fields.items()
+        }
 
 
 class AttributeSerializer(Serializer):

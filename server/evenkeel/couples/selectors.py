@@ -8,11 +8,16 @@ from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import NotFound
 
 from evenkeel.accounts.models import User
+from evenkeel.core.database import execute_sql
 from evenkeel.core.errors import DomainError
 from evenkeel.couples.models import Couple, CoupleRecord
 
 Record = TypeVar("Record", bound=Model)
 Authored = TypeVar("Authored", bound=CoupleRecord)
+
+LOCK_COUPLE_SQL = """
+    SELECT id FROM couples_couple WHERE id = %(id)s AND ended_at IS NULL FOR NO KEY UPDATE
+"""
 
 
 class CoupleEndedError(DomainError):
@@ -55,8 +60,7 @@ def lock_active_couple(*, user: User, couple_id: UUID) -> Couple:
     other locking writes wait. That makes a check followed by an insert safe.
     """
     couple = user.active_couple
-    locked_rows = Couple.objects.select_for_update(no_key=True).filter(id=couple_id, ended_at=None)
-    if couple is None or couple.id != couple_id or not locked_rows.exists():
+    if couple is None or couple.id != couple_id or not execute_sql(LOCK_COUPLE_SQL, id=couple_id):
         raise CoupleEndedError
     return couple
 

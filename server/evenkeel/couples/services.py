@@ -20,8 +20,7 @@ INVITE_LIFETIME = timedelta(days=7)
 @transaction.atomic
 def create_invite(*, user: User, timezone: str | None = None) -> Couple:
     """Give a solo user a new invite code. Their earlier code stops working."""
-    _lock_users([user.id])
-    user.refresh_from_db()
+    _lock_user(user)
     _require_solo(user)
     couple = user.current_couple or Couple(inviter=user)
     couple.timezone = timezone or couple.timezone or user.timezone
@@ -49,9 +48,8 @@ def get_open_invite(*, user: User, code: str) -> Couple:
 
 @transaction.atomic
 def join_couple(*, user: User, code: str) -> Couple:
-    _lock_users([user.id, *get_open_invite(user=user, code=code).member_ids])
+    _lock_user(user, *get_open_invite(user=user, code=code).member_ids)
     # Either user may have paired while this request waited for the locks.
-    user.refresh_from_db()
     couple = get_open_invite(user=user, code=code)
 
     if own_invite := user.current_couple:
@@ -59,7 +57,7 @@ def join_couple(*, user: User, code: str) -> Couple:
     couple.invitee = user
     couple.paired_at = now()
     couple.invite_code = couple.invite_expires_at = None
-    couple.save()
+    couple.save(update_fields=["invitee", "paired_at", "invite_code", "invite_expires_at"])
     couple.current_members.add(user)
     share_solo_entries(couple=couple)
     _publish_couple_change(couple)
@@ -88,10 +86,13 @@ def end_couple(*, leaver: User, couple_id: UUID) -> Couple:
     return couple
 
 
-def _lock_users(user_ids: list[UUID]) -> None:
-    """Lock in id order, so that two users who join each other at once do not deadlock."""
-    users = User.objects.filter(id__in=user_ids).order_by("id")
-    list(users.select_for_update(no_key=True).values_list("id"))
+def _lock_user(user: User, *other_user_ids: UUID) -> None:
+    """Lock the users' rows, and reload `user.current_couple`."""
+    # In id order, so that two users who join each other at once do not deadlock.
+    users = User.objects.filter(id__in=[user.id, *other_user_ids]).order_by("id")
+    couple_ids = dict(users.select_for_update(no_key=True).values_list("id", "current_couple"))
+    couple_id = couple_ids[user.id]
+    user.current_couple = Couple.objects.get(id=couple_id) if couple_id else None
 
 
 def _require_solo(user: User) -> None:

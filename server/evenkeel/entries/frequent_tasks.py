@@ -3,13 +3,14 @@
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from statistics import mode
 from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import Q
 
+from evenkeel.core.database import PosixTime
 from evenkeel.couples.models import Couple
 from evenkeel.entries.models import Entry
 
@@ -42,7 +43,7 @@ class EntryRow(NamedTuple):
     minutes: int
     has_edited_minutes: bool
     done_at: datetime
-    classified_at: datetime
+    classified_time: float
 
 
 def list_frequent_tasks(
@@ -80,12 +81,22 @@ def _group_recent_entries(user_id: UUID, couple: Couple | None) -> list[list[Ent
     entries = Entry.objects.filter(user_id=user_id).order_by("-week_key", "-done_at")
     if couple:
         entries = entries.filter(couple=couple)
-    annotated_entries = entries.annotate(has_edited_minutes=Q(field_edit_times__has_key="minutes"))
-    rows = map(
-        EntryRow._make, annotated_entries.values_list(*EntryRow._fields)[:RECENT_ENTRY_COUNT]
+    values = entries.annotate(
+        has_edited_minutes=Q(field_edit_times__has_key="minutes")
+    ).values_list(
+        "id",
+        "title_digest",
+        "minutes",
+        "has_edited_minutes",
+        PosixTime("done_at"),
+        PosixTime("classified_at"),
+    )
+    rows = (
+        EntryRow._make([*fields, datetime.fromtimestamp(done_time, UTC), classified_time])
+        for *fields, done_time, classified_time in values[:RECENT_ENTRY_COUNT]
     )
     rows_by_digest = defaultdict(list)
-    for row in sorted(rows, key=lambda row: row.classified_at, reverse=True):
+    for row in sorted(rows, key=lambda row: row.classified_time, reverse=True):
         rows_by_digest[row.title_digest].append(row)
     return list(rows_by_digest.values())
 

@@ -99,6 +99,11 @@ def update_entry(
 
 @transaction.atomic
 def delete_entry(*, user: User, entry_id: UUID) -> None:
+    remove_entry(user=user, entry_id=entry_id)
+
+
+def remove_entry(*, user: User, entry_id: UUID) -> None:
+    """Delete an entry in the caller's transaction."""
     if entry := delete_own_record(Entry, user=user, record_id=entry_id):
         _publish_change(entry, user)
         if entry.source == EntrySource.PACT:  # Its occurrence is open again.

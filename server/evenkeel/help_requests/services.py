@@ -18,7 +18,7 @@ from evenkeel.couples.selectors import (
     lock_couple_if_paired,
 )
 from evenkeel.entries.models import EntrySource, TagSource
-from evenkeel.entries.services import delete_entry, insert_entry
+from evenkeel.entries.services import insert_entry, remove_entry
 from evenkeel.entries.suggestions import suggest_locally
 from evenkeel.help_requests.models import UNFINISHED_STATUSES, HelpRequest, RequestStatus
 from evenkeel.help_requests.selectors import list_open_requests
@@ -29,6 +29,17 @@ from evenkeel.unread_items.kinds import UnreadKind
 from evenkeel.unread_items.services import notify_partner, remove_unread_items
 
 MAX_OPEN_REQUESTS = 3
+# The fields that change after a request is created.
+LIFECYCLE_FIELDS = (
+    "status",
+    "window",
+    "is_postponed",
+    "expires_at",
+    "accepted_at",
+    "responded_at",
+    "completed_at",
+    "entry_id",
+)
 
 
 @transaction.atomic
@@ -160,7 +171,7 @@ def reopen_request(*, user: User, request_id: UUID) -> HelpRequest:
     if user.id != (request.from_user_id if is_canceled else request.to_user_id):
         raise DomainError("request_closed", "The caller's partner closed the request.")
     if request.entry_id:
-        delete_entry(user=user, entry_id=request.entry_id)
+        remove_entry(user=user, entry_id=request.entry_id)
     request.status = RequestStatus.ACCEPTED if request.accepted_at else RequestStatus.SENT
     request.responded_at = request.accepted_at
     request.completed_at = request.entry_id = None
@@ -211,7 +222,7 @@ def _mark_accepted(request: HelpRequest) -> None:
 
 def _save_and_notify(request: HelpRequest, *, actor: User) -> None:
     """Save `request`, and replace its unread items with one for the actor's partner."""
-    request.save()
+    request.save(update_fields=None if request._state.adding else LIFECYCLE_FIELDS)
     publish_event(
         resource="help-requests", record_id=request.id, user_ids=request.couple.member_ids
     )

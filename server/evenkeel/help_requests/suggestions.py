@@ -14,6 +14,7 @@ from evenkeel.accounts.models import User
 from evenkeel.ai.tagging import Area, Tag, classify_titles_locally, load_task_kinds, normalize_title
 from evenkeel.ai.tagging.sensitive_titles import is_sensitive_title
 from evenkeel.ai.tagging.words import split_words
+from evenkeel.core.database import PosixTime
 from evenkeel.core.weeks import get_week_key, shift_week_key
 from evenkeel.couples.models import Couple
 from evenkeel.entries.frequent_tasks import FrequentTask, list_frequent_tasks
@@ -112,9 +113,9 @@ def _load_recent_activity(couple: Couple, doer: User, now: datetime) -> RecentAc
     )
     doer_areas = []
     times_by_digest = defaultdict(list)
-    rows = entries.values_list("user", "area", "title_digest", "done_at")
-    for user_id, area, title_digest, done_at in rows:
-        times_by_digest[title_digest].append(done_at.astimezone(now.tzinfo))
+    rows = entries.values_list("user", "area", "title_digest", PosixTime("done_at"))
+    for user_id, area, title_digest, done_time in rows:
+        times_by_digest[title_digest].append(datetime.fromtimestamp(done_time, now.tzinfo))
         if user_id == doer.id and area != Area.EMOTIONAL:
             doer_areas.append(area)
     return RecentActivity(multimode(doer_areas), times_by_digest)

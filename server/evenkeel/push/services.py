@@ -1,13 +1,23 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from evenkeel.accounts.models import Session, User
+from evenkeel.core.database import execute_sql
 from evenkeel.core.jobs import enqueue_task
 from evenkeel.couples.models import Couple
 from evenkeel.push.gateway import get_push_gateway
-from evenkeel.push.models import PendingPush
 from evenkeel.push.tasks import deliver_push, register_push_token
+
+ADD_PUSH_SQL = """
+    INSERT INTO push_pendingpush (
+        couple_id, recipient_id, sender_id, kind, item_id, body, due_at, created_at
+    ) VALUES (
+        %(couple_id)s, %(recipient_id)s, %(sender_id)s, %(kind)s, %(item_id)s, %(body)s,
+        %(now)s, %(now)s
+    ) RETURNING id
+"""
 
 
 @transaction.atomic
@@ -24,12 +34,14 @@ def queue_push(
     """Store a push in the caller's transaction and deliver it after the commit."""
     if get_push_gateway() is None:
         return
-    push = PendingPush.objects.create(
-        couple=couple,
+    [(push_id,)] = execute_sql(
+        ADD_PUSH_SQL,
+        couple_id=couple.id,
         recipient_id=recipient_id,
-        sender=sender,
-        kind=kind,
+        sender_id=sender.id if sender else None,
+        kind=str(kind),
         item_id=item_id,
         body=body,
+        now=timezone.now(),
     )
-    enqueue_task(deliver_push, push_id=push.id)
+    enqueue_task(deliver_push, push_id=push_id)

@@ -1,9 +1,10 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db import connection
+from django.utils import timezone
 
 from evenkeel.accounts.models import User
+from evenkeel.core.database import execute_sql
 from evenkeel.core.events import publish_event
 from evenkeel.couples.models import Couple
 from evenkeel.push.models import PendingPush
@@ -11,7 +12,11 @@ from evenkeel.push.services import queue_push
 from evenkeel.unread_items.kinds import PUSH_BODY_BY_KIND, UnreadKind
 from evenkeel.unread_items.models import UnreadItem
 
-# Most writes run this statement, for which the ORM would need three queries.
+ADD_ITEM_SQL = """
+    INSERT INTO unread_items_unreaditem (id, couple_id, recipient_id, kind, item_id, created_at)
+    VALUES (gen_random_uuid(), %(couple_id)s, %(recipient_id)s, %(kind)s, %(item_id)s, %(now)s)
+    ON CONFLICT (item_id, kind, recipient_id) DO UPDATE SET created_at = excluded.created_at
+"""
 REMOVE_ITEMS_SQL = """
     WITH removed_pushes AS (
         DELETE FROM push_pendingpush WHERE item_id = %(item_id)s AND kind = ANY(%(kinds)s)
@@ -39,11 +44,13 @@ def add_unread_item(
     sender: User | None = None,
 ) -> None:
     """Add an unread item, or renew the one that the recipient has for this kind and record."""
-    UnreadItem.objects.bulk_create(
-        [UnreadItem(couple=couple, recipient_id=recipient_id, kind=kind, item_id=item_id)],
-        update_conflicts=True,
-        unique_fields=["item_id", "kind", "recipient"],
-        update_fields=["created_at"],
+    execute_sql(
+        ADD_ITEM_SQL,
+        couple_id=couple.id,
+        recipient_id=recipient_id,
+        kind=str(kind),
+        item_id=item_id,
+        now=timezone.now(),
     )
     publish_event(resource="unread-items", record_id=item_id, user_ids=[recipient_id])
     if body := PUSH_BODY_BY_KIND.get(kind):
@@ -59,10 +66,8 @@ def add_unread_item(
 
 def remove_unread_items(*, item_id: UUID, kinds: Iterable[UnreadKind] = UnreadKind) -> None:
     """Withdraw a record's unread items and undelivered pushes: all, or those of `kinds`."""
-    with connection.cursor() as cursor:
-        cursor.execute(REMOVE_ITEMS_SQL, {"item_id": item_id, "kinds": list(map(str, kinds))})
-        recipient_ids = [recipient_id for (recipient_id,) in cursor.fetchall()]
-    if recipient_ids:
+    rows = execute_sql(REMOVE_ITEMS_SQL, item_id=item_id, kinds=list(map(str, kinds)))
+    if recipient_ids := [recipient_id for (recipient_id,) in rows]:
         publish_event(resource="unread-items", record_id=item_id, user_ids=recipient_ids)
 
 
