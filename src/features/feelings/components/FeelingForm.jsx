@@ -18,7 +18,7 @@ import { IntensityPicker } from './IntensityPicker';
 export function FeelingForm() {
   const { t } = useTranslation('feelings');
   const name = usePartnerName();
-  const { values, fieldErrors, getFieldProps, submitFeeling } = useFeelingForm();
+  const { values, getFieldProps, submitFeeling } = useFeelingForm();
   const glowColor = useEmotionGlow(values.emotion);
   const notePlaceholder = values.emotion
     ? t('form.emotionNotePlaceholder', { emotion: t(`emotions.${values.emotion}.adjective`) })
