@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,13 +40,12 @@ const DestinationRow = memo(function DestinationRow({
   );
 });
 
-export function DrawerMenu({ state, navigation }) {
+const DrawerContent = memo(function DrawerContent({ route, onNavigate }) {
   const { t } = useTranslation('navigation');
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const unreadDestinations = useUnreadDestinations();
-  const route = state.routes[state.index];
 
   function renderDestination(destination) {
     const { name, tab } = destination;
@@ -57,7 +56,7 @@ export function DrawerMenu({ state, navigation }) {
         isCurrent={name === route.name && tab === route.params?.tab}
         isFocusable={isOpen}
         hasUnread={unreadDestinations.has(tab ?? name)}
-        onNavigate={navigation.navigate}
+        onNavigate={onNavigate}
       />
     );
   }
@@ -86,6 +85,12 @@ export function DrawerMenu({ state, navigation }) {
       </View>
     </View>
   );
+});
+
+export function DrawerMenu({ state, navigation }) {
+  // The new screen is drawn before the closed drawer marks it.
+  const route = useDeferredValue(state.routes[state.index]);
+  return <DrawerContent route={route} onNavigate={navigation.navigate} />;
 }
 
 const styles = StyleSheet.create({
