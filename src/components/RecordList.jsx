@@ -9,7 +9,7 @@ import { ScrollContent, ScrollInsetContext } from './ScrollContent';
 
 // Without a layout every row measures zero, and FlashList then renders them all.
 const MAX_UNMEASURED_RECORD_COUNT = 30;
-// About three rows beyond each edge. Every mounted row renders again when `records` changes.
+// About three rows beyond each edge. Each further row makes the list slower to open.
 const DRAW_DISTANCE = 160;
 
 function RowGap() {

@@ -1,5 +1,5 @@
 export { useIsForeground, useIsOnline } from './connectivity';
-export { useAccountValue, useDeviceValue } from './storedValues';
+export { useAccountValue, useDeviceValue, useSetAccountValue } from './storedValues';
 export {
   useQueuedWrites,
   useRecordsWithQueuedWrites,

@@ -21,6 +21,12 @@ export function useAccountValue(key, defaultValue) {
   return useStoredValue(use(AccountStoreContext), key, defaultValue);
 }
 
+/** The setter of `useAccountValue`, for a component that must not render when the value changes. */
+export function useSetAccountValue(key) {
+  const store = use(AccountStoreContext);
+  return (value) => store.setState({ [key]: value });
+}
+
 /** Like useState, persisted for the device whoever is signed in: the appearance, for example. */
 export function useDeviceValue(key, defaultValue) {
   return useStoredValue(use(DeviceStoreContext), key, defaultValue);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
-import { useAccountValue, useIsOnline, useQueuedWrites } from '../../offline';
+import { useIsOnline, useQueuedWrites, useSetAccountValue } from '../../offline';
 import { useCoupleKey, useCurrentUser, usePartnerName } from '../../session';
 
 export function useFeelingDraftKey() {
@@ -12,7 +12,7 @@ export function useFeelingDraftKey() {
 export function useFeelingWrites() {
   const { t } = useTranslation('feelings');
   const writes = useQueuedWrites('feelings');
-  const [, setDraft] = useAccountValue(useFeelingDraftKey());
+  const setDraft = useSetAccountValue(useFeelingDraftKey());
   const { id: userId, coupleId } = useCurrentUser();
   const name = usePartnerName();
   const isOnline = useIsOnline();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components';
 import { useDeviceAdapters } from '../../device';
-import { useAccountValue, useIsOnline, useQueuedWrites } from '../../offline';
+import { useIsOnline, useQueuedWrites, useSetAccountValue } from '../../offline';
 import { useCoupleKey, useCurrentUser, usePartnerName } from '../../session';
 
 export function useThankYouDraftKey() {
@@ -16,7 +16,7 @@ export function useThankYouWrites() {
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const writes = useQueuedWrites('thank-yous');
-  const [, setDraft] = useAccountValue(useThankYouDraftKey());
+  const setDraft = useSetAccountValue(useThankYouDraftKey());
 
   /** Deletes the thank-you and stores its note, if it has one, as the form's draft. */
   function revertToDraft({ id, text, entryId }) {
