@@ -187,6 +187,20 @@ test('a swipe to the right logs an entry again', async ({ openApp }) => {
   await expect.poll(() => listEntries(alex)).toHaveLength(2);
 });
 
+test('History reopens at its newest entry after it was scrolled', async ({ openApp }) => {
+  const { alex } = await createCouple();
+  for (let index = 1; index <= 40; index += 1) await createEntry(alex, { title: `Box ${index}` });
+  const page = await openApp(alex, { path: '/history' });
+  await findText(page, 'Box 40').hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(findText(page, 'Box 40')).not.toBeInViewport();
+
+  await findButton(page, 'Back').click();
+  await openDrawerDestination(page, 'History');
+
+  await expect(findText(page, 'Box 40')).toBeInViewport();
+});
+
 test('a hidden title shows the partner only its area', async ({ openApp }) => {
   const { alex, sam } = await createCouple();
   const alexPage = await openApp(alex, { path: '/log' });
