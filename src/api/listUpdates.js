@@ -1,13 +1,13 @@
 import { STALE_TIME_MS } from './queryCache';
 
 /** True for a list of `resource` that is complete and current, so one record can update it. */
-export function canUpdateList({ meta, state }, resource) {
+export function canUpdateList(query, resource) {
+  const { meta, state } = query;
   return (
     Boolean(meta?.isUpdatedByRecord) &&
     meta.resources[0] === resource &&
     state.data?.pages.at(-1).next === null &&
-    !state.isInvalidated &&
-    Date.now() - state.dataUpdatedAt < STALE_TIME_MS
+    !query.isStaleByTime(STALE_TIME_MS)
   );
 }
 

@@ -4,16 +4,19 @@ import { useStore } from 'zustand';
 export const AccountStoreContext = createContext(null);
 export const DeviceStoreContext = createContext(null);
 
-function useStoredValue(store, key, defaultValue) {
-  const value = useStore(store, (state) => state[key]);
-  const setValue = useCallback(
+function useSetStoredValue(store, key, defaultValue) {
+  return useCallback(
     (update) =>
       store.setState((state) => ({
         [key]: typeof update === 'function' ? update(state[key] ?? defaultValue) : update,
       })),
     [store, key, defaultValue],
   );
-  return [value ?? defaultValue, setValue];
+}
+
+function useStoredValue(store, key, defaultValue) {
+  const value = useStore(store, (state) => state[key]);
+  return [value ?? defaultValue, useSetStoredValue(store, key, defaultValue)];
 }
 
 /** Like useState, persisted for the signed-in user: drafts, for example. Undefined clears it. */
@@ -23,8 +26,7 @@ export function useAccountValue(key, defaultValue) {
 
 /** The setter of `useAccountValue`, for a component that must not render when the value changes. */
 export function useSetAccountValue(key) {
-  const store = use(AccountStoreContext);
-  return (value) => store.setState({ [key]: value });
+  return useSetStoredValue(use(AccountStoreContext), key);
 }
 
 /** Like useState, persisted for the device whoever is signed in: the appearance, for example. */
