@@ -29,13 +29,13 @@ async def test_slow_request_does_not_block_the_next():
     finished_scopes = []
     has_response = asyncio.Event()
 
-    async def respond(scope, receive, send):
+    async def handle_request(scope, receive, send):
         if scope == "slow":
             await has_response.wait()
         finished_scopes.append(scope)
         has_response.set()
 
-    await send_requests(respond, scopes=["slow", "fast"], slot_timeout_seconds=0.01)
+    await send_requests(handle_request, scopes=["slow", "fast"], slot_timeout_seconds=0.01)
     assert finished_scopes == ["fast", "slow"]
 
 
